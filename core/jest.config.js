@@ -1,0 +1,1 @@
+module.exports = { testRegex: '\\.spec\\.ts$', transform: { '\\.ts$': '@swc/jest' } };
