@@ -1,0 +1,32 @@
+export interface LatLng {
+  lat: number;
+  lng: number;
+}
+
+export interface Position extends LatLng {
+  /** Degrees clockwise from north. */
+  heading?: number;
+}
+
+export const KM_PER_DEGREE = 111.195;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** About 500 m at the latitude of Addis Ababa. */
+export const PRIVACY_GRID_DEGREES = 0.0045;
+
+export function getKmPerLngDegree(lat: number): number {
+  return KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** Straight-line distance on a local flat projection, within 1 m of haversine across the city. */
+export function getDistanceKm(from: LatLng, to: LatLng): number {
+  const northKm = (to.lat - from.lat) * KM_PER_DEGREE;
+  const eastKm = (to.lng - from.lng) * getKmPerLngDegree((from.lat + to.lat) / 2);
+  return Math.hypot(northKm, eastKm);
+}
+
+export function snapToPrivacyGrid({ lat, lng }: LatLng): LatLng {
+  const snapDegrees = (degrees: number): number =>
+    Number((Math.round(degrees / PRIVACY_GRID_DEGREES) * PRIVACY_GRID_DEGREES).toFixed(4));
+  return { lat: snapDegrees(lat), lng: snapDegrees(lng) };
+}

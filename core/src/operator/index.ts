@@ -1,0 +1,2 @@
+export const OPERATOR_REFUSALS = {} as const;
+export type OperatorEvents = Record<never, never>;

@@ -1,0 +1,2 @@
+export const SAFETY_REFUSALS = {} as const;
+export type SafetyEvents = Record<never, never>;

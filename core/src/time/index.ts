@@ -1,0 +1,2 @@
+export * from './addis-day';
+export * from './durations';
