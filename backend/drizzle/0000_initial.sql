@@ -1,0 +1,187 @@
+CREATE TYPE "public"."offer_response" AS ENUM('pending', 'accepted', 'declined', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."offline_reason" AS ENUM('missed_offers', 'not_eligible');--> statement-breakpoint
+CREATE TYPE "public"."cancelling_party" AS ENUM('passenger', 'driver', 'system');--> statement-breakpoint
+CREATE TYPE "public"."review_flag" AS ENUM('no_track', 'over_estimate', 'started_after_cancel');--> statement-breakpoint
+CREATE TYPE "public"."status_cause" AS ENUM('driver_cancelled', 'claim_lapsed', 'no_show', 'operator');--> statement-breakpoint
+CREATE TYPE "public"."trip_actor" AS ENUM('passenger', 'driver', 'operator', 'system');--> statement-breakpoint
+CREATE TYPE "public"."trip_status" AS ENUM('searching', 'scheduled', 'assigned', 'arriving', 'arrived', 'in_progress', 'completed', 'cancelled', 'no_driver');--> statement-breakpoint
+CREATE TYPE "public"."approval" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."gender" AS ENUM('female');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('am', 'en');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('passenger', 'driver', 'operator');--> statement-breakpoint
+CREATE TYPE "public"."user_status" AS ENUM('active', 'suspended', 'deleted');--> statement-breakpoint
+CREATE TABLE "blocked_pairs" (
+	"passenger_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocked_pairs_passenger_id_driver_id_pk" PRIMARY KEY("passenger_id","driver_id")
+);
+--> statement-breakpoint
+CREATE TABLE "fare_config" (
+	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"base" integer NOT NULL,
+	"per_km" integer NOT NULL,
+	"per_min" integer NOT NULL,
+	"minimum" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid,
+	CONSTRAINT "fare_config_single_row" CHECK (singleton)
+);
+--> statement-breakpoint
+CREATE TABLE "trip_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"pickup_km" double precision NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"response" "offer_response" DEFAULT 'pending' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "driver_presence" (
+	"driver_id" uuid PRIMARY KEY NOT NULL,
+	"online" boolean DEFAULT false NOT NULL,
+	"busy" boolean DEFAULT false NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"heading" real,
+	"grid_cell" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"consecutive_expired_offers" smallint DEFAULT 0 NOT NULL,
+	"offline_reason" "offline_reason"
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"from_user" uuid NOT NULL,
+	"to_user" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_stars_range" CHECK (stars between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "trip_points" (
+	"trip_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy" real,
+	CONSTRAINT "trip_points_trip_id_at_pk" PRIMARY KEY("trip_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_transitions" (
+	"trip_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"status" "trip_status" NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor" "trip_actor" NOT NULL,
+	"actor_id" uuid,
+	"reason" text,
+	CONSTRAINT "trip_transitions_trip_id_version_pk" PRIMARY KEY("trip_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"status" "trip_status" NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	"status_cause" "status_cause",
+	"passenger_id" uuid NOT NULL,
+	"rider_name" text,
+	"rider_phone" text,
+	"driver_id" uuid,
+	"car" jsonb,
+	"pickup" jsonb NOT NULL,
+	"destination" jsonb NOT NULL,
+	"note" text,
+	"scheduled_for" timestamp (3) with time zone,
+	"claimed" boolean DEFAULT false NOT NULL,
+	"unclaimed_notice_due_at" timestamp (3) with time zone,
+	"search_expires_at" timestamp (3) with time zone,
+	"no_show_allowed_at" timestamp (3) with time zone,
+	"pin" text,
+	"pin_failure_count" smallint DEFAULT 0 NOT NULL,
+	"pin_locked_until" timestamp (3) with time zone,
+	"fare_rates" jsonb NOT NULL,
+	"est_fare" integer NOT NULL,
+	"est_km" double precision NOT NULL,
+	"est_min" integer NOT NULL,
+	"actual_km" double precision,
+	"actual_min" integer,
+	"final_fare" integer,
+	"fare_corrected" boolean DEFAULT false NOT NULL,
+	"review_flag" "review_flag",
+	"reviewed_at" timestamp (3) with time zone,
+	"cancelled_by" "cancelling_party",
+	"late_cancel" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"assigned_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "driver_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"gender_declared" "gender" NOT NULL,
+	"licence_no" text NOT NULL,
+	"licence_expiry" date NOT NULL,
+	"licence_photo_id" uuid NOT NULL,
+	"plate" text NOT NULL,
+	"car_make" text NOT NULL,
+	"car_model" text NOT NULL,
+	"car_colour" text NOT NULL,
+	"approval" "approval" DEFAULT 'pending' NOT NULL,
+	"reject_reason" text,
+	"reviewed_by" uuid,
+	"submitted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text,
+	"role" "role" NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"photo_id" uuid,
+	"language" "language" NOT NULL,
+	"rating_avg" double precision,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"status" "user_status" DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fare_config" ADD CONSTRAINT "fare_config_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_offers" ADD CONSTRAINT "trip_offers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_offers" ADD CONSTRAINT "trip_offers_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "driver_presence" ADD CONSTRAINT "driver_presence_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_to_user_users_id_fk" FOREIGN KEY ("to_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_points" ADD CONSTRAINT "trip_points_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_transitions" ADD CONSTRAINT "trip_transitions_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "driver_profiles" ADD CONSTRAINT "driver_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "driver_profiles" ADD CONSTRAINT "driver_profiles_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "trip_offers_one_pending_per_trip" ON "trip_offers" USING btree ("trip_id") WHERE response = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "trip_offers_one_pending_per_driver" ON "trip_offers" USING btree ("driver_id") WHERE response = 'pending';--> statement-breakpoint
+CREATE INDEX "trip_offers_by_trip" ON "trip_offers" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "driver_presence_free_by_cell" ON "driver_presence" USING btree ("grid_cell") WHERE online and not busy;--> statement-breakpoint
+CREATE UNIQUE INDEX "ratings_one_per_trip_and_rater" ON "ratings" USING btree ("trip_id","from_user");--> statement-breakpoint
+CREATE INDEX "ratings_by_recipient" ON "ratings" USING btree ("to_user","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_one_live_per_driver" ON "trips" USING btree ("driver_id") WHERE ended_at is null and not claimed and driver_id is not null;--> statement-breakpoint
+CREATE INDEX "trips_open_by_passenger" ON "trips" USING btree ("passenger_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "trips_claims_by_driver" ON "trips" USING btree ("driver_id") WHERE claimed;--> statement-breakpoint
+CREATE INDEX "trips_searches_by_deadline" ON "trips" USING btree ("search_expires_at") WHERE search_expires_at is not null;--> statement-breakpoint
+CREATE INDEX "trips_open_pre_orders" ON "trips" USING btree ("scheduled_for") WHERE ended_at is null and scheduled_for is not null;--> statement-breakpoint
+CREATE INDEX "trips_by_passenger" ON "trips" USING btree ("passenger_id","created_at");--> statement-breakpoint
+CREATE INDEX "trips_by_driver" ON "trips" USING btree ("driver_id","created_at") WHERE driver_id is not null;--> statement-breakpoint
+CREATE INDEX "trips_fares_by_driver" ON "trips" USING btree ("driver_id","ended_at") WHERE final_fare is not null;--> statement-breakpoint
+CREATE INDEX "trips_by_creation" ON "trips" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "trips_by_rider_phone" ON "trips" USING btree ("rider_phone","created_at") WHERE rider_phone is not null;--> statement-breakpoint
+CREATE INDEX "trips_awaiting_review" ON "trips" USING btree ("created_at") WHERE review_flag is not null and reviewed_at is null;

@@ -1,0 +1,3 @@
+export abstract class Settings {
+  abstract readonly databaseUrl: string;
+}

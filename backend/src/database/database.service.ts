@@ -1,0 +1,105 @@
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { DatabaseError, Pool, type PoolClient } from 'pg';
+import { Settings } from '../common/settings';
+
+export type Executor = NodePgDatabase;
+type CommitCallback = () => Promise<void> | void;
+
+export interface Transaction {
+  db: Executor;
+  /** Runs `callback` after the commit. Its errors are logged and do not fail the request. */
+  afterCommit(callback: CommitCallback): void;
+}
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
+const DEADLOCK_SQLSTATE = '40P01';
+
+function createExecutor(client: Pool | PoolClient): Executor {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+function isDeadlock(error: unknown): boolean {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof DatabaseError && cause.code === DEADLOCK_SQLSTATE;
+}
+
+@Injectable()
+export class DatabaseService implements OnApplicationShutdown {
+  /** Runs each statement on any pooled connection. Inside a transaction, use its own `db`. */
+  readonly db: Executor;
+  private readonly pool: Pool;
+  private readonly logger = new Logger(DatabaseService.name);
+  // One executor per connection lets transactions reuse prepared queries.
+  private readonly executorsByClient = new WeakMap<PoolClient, Executor>();
+
+  constructor(settings: Settings) {
+    this.pool = new Pool({
+      connectionString: settings.databaseUrl,
+      max: POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    const logConnectionError = (error: Error): void =>
+      this.logger.warn(`PostgreSQL connection failed: ${error.message}`);
+    // Without listeners, a dropped connection is an uncaught exception.
+    this.pool.on('error', logConnectionError);
+    this.pool.on('connect', (client) => client.on('error', logConnectionError));
+    this.db = createExecutor(this.pool);
+  }
+
+  /**
+   * Runs `work` in a transaction, and again after a deadlock, so side effects belong in
+   * `afterCommit`. Lock rows in this order: user, trip, then any other.
+   */
+  async runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    for (let attempt = 1; ; attempt += 1) {
+      const callbacks: CommitCallback[] = [];
+      try {
+        const result = await this.commitWork(work, callbacks);
+        await this.runCommitCallbacks(callbacks);
+        return result;
+      } catch (error) {
+        if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+      }
+    }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+
+  private async commitWork<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    callbacks: CommitCallback[],
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    const db = this.executorsByClient.get(client) ?? createExecutor(client);
+    this.executorsByClient.set(client, db);
+    let connectionBroken = false;
+    try {
+      await client.query('begin');
+      const result = await work({ db, afterCommit: (callback) => callbacks.push(callback) });
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => {
+        connectionBroken = true;
+      });
+      throw error;
+    } finally {
+      client.release(connectionBroken);
+    }
+  }
+
+  private async runCommitCallbacks(callbacks: CommitCallback[]): Promise<void> {
+    for (const callback of callbacks) {
+      try {
+        await callback();
+      } catch (error) {
+        this.logger.error({ err: error }, 'An afterCommit callback failed');
+      }
+    }
+  }
+}
