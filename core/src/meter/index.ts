@@ -1,1 +1,2 @@
-export {};
+export { filterTrack } from './filter-track';
+export * from './measure-trip';
