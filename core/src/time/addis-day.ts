@@ -1,19 +1,21 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import type { IsoDay } from '../api';
+import { fromAddisWallTime, toAddisWallTime } from './addis-time';
 import { addMs, DAY_MS } from './durations';
 
-export const ADDIS_TIME_ZONE = 'Africa/Addis_Ababa';
-
 export function getAddisDay(time: Date): IsoDay {
-  return formatInTimeZone(time, ADDIS_TIME_ZONE, 'yyyy-MM-dd');
+  return toAddisWallTime(time).slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function getAddisDayStart(day: IsoDay): Date {
-  return fromZonedTime(`${day}T00:00:00`, ADDIS_TIME_ZONE);
+  return fromAddisWallTime(`${day}T00:00`);
 }
 
 export function addAddisDays(day: IsoDay, dayCount: number): IsoDay {
   // Ethiopia has no daylight saving time, so every day lasts 24 hours.
   return getAddisDay(addMs(getAddisDayStart(day), dayCount * DAY_MS));
+}
+
+/** Negative when `toDay` precedes `fromDay`. */
+export function countDaysBetween(fromDay: IsoDay, toDay: IsoDay): number {
+  return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MS;
 }
