@@ -1,2 +1,7 @@
+export * from './contact';
+export * from './licence';
+export * from './limits';
+export * from './plate';
 export * from './refusals';
+export * from './typed-text';
 export * from './types';
