@@ -1,5 +1,13 @@
+CREATE TYPE "public"."incident_kind" AS ENUM('sos', 'long_stop', 'off_route', 'silent_phone', 'unsafe', 'pin_locked', 'report');--> statement-breakpoint
+CREATE TYPE "public"."incident_outcome" AS ENUM('everyone_safe', 'false_alarm', 'emergency_services', 'account_suspended', 'property_returned', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_category" AS ENUM('lost_property', 'behaviour', 'dangerous_driving', 'wrong_person', 'fare', 'other');--> statement-breakpoint
 CREATE TYPE "public"."offer_response" AS ENUM('pending', 'accepted', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."offline_reason" AS ENUM('missed_offers', 'not_eligible');--> statement-breakpoint
+CREATE TYPE "public"."ride_check_answer" AS ENUM('ok', 'not_ok');--> statement-breakpoint
+CREATE TYPE "public"."ride_check_cause" AS ENUM('long_stop', 'off_route');--> statement-breakpoint
+CREATE TYPE "public"."sms_quota" AS ENUM('trip', 'sos');--> statement-breakpoint
+CREATE TYPE "public"."message_phrase" AS ENUM('at_gate', 'coming_out', 'please_wait', 'where_are_you', 'on_my_way', 'i_am_here', 'in_traffic', 'cannot_find_you');--> statement-breakpoint
+CREATE TYPE "public"."trip_party" AS ENUM('passenger', 'driver');--> statement-breakpoint
 CREATE TYPE "public"."cancelling_party" AS ENUM('passenger', 'driver', 'system');--> statement-breakpoint
 CREATE TYPE "public"."review_flag" AS ENUM('no_track', 'over_estimate', 'started_after_cancel');--> statement-breakpoint
 CREATE TYPE "public"."status_cause" AS ENUM('driver_cancelled', 'claim_lapsed', 'no_show', 'operator');--> statement-breakpoint
@@ -26,6 +34,38 @@ CREATE TABLE "fare_config" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"updated_by" uuid,
 	CONSTRAINT "fare_config_single_row" CHECK (singleton)
+);
+--> statement-breakpoint
+CREATE TABLE "incident_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"incident_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "incident_kind" NOT NULL,
+	"urgent" boolean NOT NULL,
+	"category" "report_category",
+	"text" text,
+	"trip_id" uuid,
+	"reporter_id" uuid,
+	"people" jsonb NOT NULL,
+	"car" jsonb,
+	"position" jsonb,
+	"position_at" timestamp (3) with time zone,
+	"notified_contact_count" smallint DEFAULT 0 NOT NULL,
+	"raised_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"escalation_due_at" timestamp (3) with time zone,
+	"escalated_at" timestamp (3) with time zone,
+	"taken_by" uuid,
+	"taken_at" timestamp (3) with time zone,
+	"closed_by" uuid,
+	"closed_at" timestamp (3) with time zone,
+	"outcome" "incident_outcome"
 );
 --> statement-breakpoint
 CREATE TABLE "trip_offers" (
@@ -60,6 +100,56 @@ CREATE TABLE "ratings" (
 	"comment" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ratings_stars_range" CHECK (stars between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "ride_checks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"party" "trip_party" NOT NULL,
+	"cause" "ride_check_cause" NOT NULL,
+	"asked_at" timestamp (3) with time zone NOT NULL,
+	"answer_due_at" timestamp (3) with time zone,
+	"answer" "ride_check_answer"
+);
+--> statement-breakpoint
+CREATE TABLE "ride_monitors" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"state" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"token" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"trip_id" uuid,
+	"incident_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "sms_usage" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"quota" "sms_quota" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trusted_contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"language" "language" NOT NULL,
+	"shares_night_trips" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trip_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"passenger_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"sender" "trip_party" NOT NULL,
+	"phrase" "message_phrase",
+	"text" text,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "trip_points" (
@@ -157,23 +247,44 @@ CREATE TABLE "users" (
 ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fare_config" ADD CONSTRAINT "fare_config_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_notes" ADD CONSTRAINT "incident_notes_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_offers" ADD CONSTRAINT "trip_offers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_offers" ADD CONSTRAINT "trip_offers_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_presence" ADD CONSTRAINT "driver_presence_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_to_user_users_id_fk" FOREIGN KEY ("to_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ride_checks" ADD CONSTRAINT "ride_checks_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trusted_contacts" ADD CONSTRAINT "trusted_contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_messages" ADD CONSTRAINT "trip_messages_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_points" ADD CONSTRAINT "trip_points_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_transitions" ADD CONSTRAINT "trip_transitions_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_profiles" ADD CONSTRAINT "driver_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_profiles" ADD CONSTRAINT "driver_profiles_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "incident_notes_by_incident" ON "incident_notes" USING btree ("incident_id");--> statement-breakpoint
+CREATE INDEX "incidents_open_by_reporter" ON "incidents" USING btree ("reporter_id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "incidents_closed_by_time" ON "incidents" USING btree ("closed_at","id") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "incidents_by_escalation_deadline" ON "incidents" USING btree ("escalation_due_at") WHERE escalation_due_at is not null;--> statement-breakpoint
+CREATE INDEX "incidents_by_trip" ON "incidents" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "incidents_by_person" ON "incidents" USING gin ("people" jsonb_path_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "trip_offers_one_pending_per_trip" ON "trip_offers" USING btree ("trip_id") WHERE response = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "trip_offers_one_pending_per_driver" ON "trip_offers" USING btree ("driver_id") WHERE response = 'pending';--> statement-breakpoint
 CREATE INDEX "trip_offers_by_trip" ON "trip_offers" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "driver_presence_free_by_cell" ON "driver_presence" USING btree ("grid_cell") WHERE online and not busy;--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_one_per_trip_and_rater" ON "ratings" USING btree ("trip_id","from_user");--> statement-breakpoint
 CREATE INDEX "ratings_by_recipient" ON "ratings" USING btree ("to_user","created_at");--> statement-breakpoint
+CREATE INDEX "ride_checks_by_trip" ON "ride_checks" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "ride_checks_by_deadline" ON "ride_checks" USING btree ("answer_due_at") WHERE answer_due_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "share_links_one_per_owner_and_trip" ON "share_links" USING btree ("owner_id","trip_id");--> statement-breakpoint
+CREATE INDEX "sms_usage_by_user" ON "sms_usage" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "trusted_contacts_one_per_phone" ON "trusted_contacts" USING btree ("owner_id","phone");--> statement-breakpoint
+CREATE INDEX "trip_messages_by_trip" ON "trip_messages" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "trip_messages_by_passenger" ON "trip_messages" USING btree ("passenger_id");--> statement-breakpoint
+CREATE INDEX "trip_messages_by_driver" ON "trip_messages" USING btree ("driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_live_per_driver" ON "trips" USING btree ("driver_id") WHERE ended_at is null and not claimed and driver_id is not null;--> statement-breakpoint
 CREATE INDEX "trips_open_by_passenger" ON "trips" USING btree ("passenger_id") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "trips_claims_by_driver" ON "trips" USING btree ("driver_id") WHERE claimed;--> statement-breakpoint

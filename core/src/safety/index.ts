@@ -1,2 +1,5 @@
-export const SAFETY_REFUSALS = {} as const;
-export type SafetyEvents = Record<never, never>;
+export * from './events';
+export * from './incident-types';
+export * from './limits';
+export * from './refusals';
+export * from './types';

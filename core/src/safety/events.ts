@@ -1,0 +1,13 @@
+import type { Incident, OperatorIncident } from './incident-types';
+import type { RideCheck, TripMessage } from './types';
+
+export interface SafetyEvents {
+  /** To the reporter: an operator took or closed her incident. */
+  incident: Incident;
+  /** To operators: an incident was opened or changed. */
+  'operator:incident': OperatorIncident;
+  /** To both parties of a trip. */
+  'trip:message': TripMessage;
+  /** To the party who is asked. */
+  'trip:check': RideCheck;
+}
