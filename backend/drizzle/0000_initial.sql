@@ -1,3 +1,4 @@
+CREATE TYPE "public"."audit_action" AS ENUM('application_approved', 'application_rejected', 'user_suspended', 'user_reinstated', 'operator_granted', 'operator_revoked', 'trip_cancelled', 'trip_returned_to_search', 'trip_ended', 'trip_reviewed', 'fare_corrected', 'fares_changed', 'trips_exported', 'driver_totals_exported', 'place_saved', 'places_imported');--> statement-breakpoint
 CREATE TYPE "public"."incident_kind" AS ENUM('sos', 'long_stop', 'off_route', 'silent_phone', 'unsafe', 'pin_locked', 'report');--> statement-breakpoint
 CREATE TYPE "public"."incident_outcome" AS ENUM('everyone_safe', 'false_alarm', 'emergency_services', 'account_suspended', 'property_returned', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_category" AS ENUM('lost_property', 'behaviour', 'dangerous_driving', 'wrong_person', 'fare', 'other');--> statement-breakpoint
@@ -18,6 +19,17 @@ CREATE TYPE "public"."gender" AS ENUM('female');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('am', 'en');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('passenger', 'driver', 'operator');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('active', 'suspended', 'deleted');--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"action" "audit_action" NOT NULL,
+	"subject_user_id" uuid,
+	"trip_id" uuid,
+	"reason" text,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocked_pairs" (
 	"passenger_id" uuid NOT NULL,
 	"driver_id" uuid NOT NULL,
@@ -244,6 +256,9 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fare_config" ADD CONSTRAINT "fare_config_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +280,10 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_passenger_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_profiles" ADD CONSTRAINT "driver_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_profiles" ADD CONSTRAINT "driver_profiles_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_by_time" ON "audit_entries" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("action","at");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_subject_user" ON "audit_entries" USING btree ("subject_user_id","at");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_trip" ON "audit_entries" USING btree ("trip_id","at");--> statement-breakpoint
 CREATE INDEX "incident_notes_by_incident" ON "incident_notes" USING btree ("incident_id");--> statement-breakpoint
 CREATE INDEX "incidents_open_by_reporter" ON "incidents" USING btree ("reporter_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "incidents_closed_by_time" ON "incidents" USING btree ("closed_at","id") WHERE closed_at is not null;--> statement-breakpoint

@@ -1,2 +1,7 @@
-export const OPERATOR_REFUSALS = {} as const;
-export type OperatorEvents = Record<never, never>;
+export * from './audit-types';
+export * from './events';
+export * from './limits';
+export * from './live-types';
+export * from './people-types';
+export * from './refusals';
+export * from './trip-types';

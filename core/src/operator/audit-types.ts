@@ -1,0 +1,48 @@
+import type { IsoDay, IsoTimestamp } from '../api';
+import type { FareRates } from '../fare';
+import type { PersonReference } from './people-types';
+
+export const AUDIT_ACTIONS = [
+  'application_approved',
+  'application_rejected',
+  'user_suspended',
+  'user_reinstated',
+  'operator_granted',
+  'operator_revoked',
+  'trip_cancelled',
+  'trip_returned_to_search',
+  'trip_ended',
+  'trip_reviewed',
+  'fare_corrected',
+  'fares_changed',
+  'trips_exported',
+  'driver_totals_exported',
+  'place_saved',
+  'places_imported',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+interface ValueChange<Value> {
+  before: Value;
+  after: Value;
+}
+
+/** Holds no personal data, since an entry outlives the accounts that it refers to. */
+export interface AuditDetails {
+  fare?: ValueChange<number>;
+  rates?: ValueChange<FareRates>;
+  days?: { from: IsoDay; to: IsoDay };
+  placeName?: string;
+  importCounts?: { added: number; updated: number };
+}
+
+export interface AuditEntry {
+  id: string;
+  at: IsoTimestamp;
+  action: AuditAction;
+  operator: PersonReference;
+  subjectUser: PersonReference | null;
+  tripId: string | null;
+  reason: string | null;
+  details: AuditDetails;
+}
