@@ -1,0 +1,125 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useIsWideScreen } from '../hooks/useIsWideScreen';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Backdrop } from './Backdrop';
+import { OverlayHeader } from './OverlayHeader';
+
+interface MapSheetProps {
+  /** The accessible name. A modal sheet also shows it as its title. */
+  label: string;
+  /** Dims the map, and adds a title, a close button and drag-to-close. Requires `onClose`. */
+  modal?: boolean;
+  /** Called by Android's Back button, and by the close controls of a modal sheet. */
+  onClose?: () => void;
+  /** Reports the height of the sheet, for the map's padding. */
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
+const HANDLE_HEIGHT = 24;
+const ANIMATION_DURATION_MS = 160;
+/** Keeps the floating buttons at the top of the map reachable. */
+const TOP_CLEARANCE = sizes.touchTarget + spacing.xl;
+
+export const InsideSheetContext = createContext(false);
+
+/** A bottom sheet as tall as its content, which scrolls if it is taller than the screen. Open while mounted. */
+export function MapSheet({
+  label,
+  modal = false,
+  onClose,
+  onHeightChange,
+  children,
+}: MapSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - TOP_CLEARANCE;
+  const isWideScreen = useIsWideScreen();
+  const isMotionReduced = useReducedMotion();
+  const animationConfigs = useMemo(
+    () => ({ duration: isMotionReduced ? 1 : ANIMATION_DURATION_MS }),
+    [isMotionReduced],
+  );
+  useHardwareBack(onClose);
+
+  return (
+    <View style={[styles.layer, modal && styles.modalLayer]} accessibilityViewIsModal={modal}>
+      {modal && <Backdrop onPress={onClose} />}
+      <View style={[styles.column, isWideScreen && styles.wideColumn]}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          maxDynamicContentSize={maxHeight}
+          topInset={insets.top}
+          // The library's own reduced-motion path can leave a remounted sheet off screen,
+          // so reduced motion runs a 1 ms animation instead.
+          overrideReduceMotion={ReduceMotion.Never}
+          animationConfigs={animationConfigs}
+          enablePanDownToClose={modal}
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          onClose={modal ? onClose : undefined}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              role={modal ? 'dialog' : 'region'}
+              aria-label={label}
+              onLayout={({ nativeEvent }) =>
+                onHeightChange?.(Math.min(maxHeight, nativeEvent.layout.height + HANDLE_HEIGHT))
+              }
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              {modal && <OverlayHeader title={label} onClose={onClose} />}
+              <InsideSheetContext value>{children}</InsideSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  modalLayer: { zIndex: 10 },
+  column: { flex: 1, pointerEvents: 'box-none' },
+  wideColumn: { width: sizes.sheetMaxWidth, marginLeft: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleIndicator: {
+    width: 42,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the button role and the app's pressed and disabled appearance. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,3 @@
+import type { background as english } from '../en/background';
+
+export const background: typeof english = {};

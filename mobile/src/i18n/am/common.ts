@@ -1,0 +1,38 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'አደይ',
+  back: 'ይመለሱ',
+  close: 'ይዝጉ',
+  cancel: 'ይሰርዙ',
+  continue: 'ይቀጥሉ',
+  save: 'ያስቀምጡ',
+  done: 'ጨርሻለሁ',
+  delete: 'ያጥፉ',
+  edit: 'ያስተካክሉ',
+  ok: 'እሺ',
+  retry: 'እንደገና ይሞክሩ',
+  loading: 'በመጫን ላይ',
+  menu: 'ማውጫ',
+  closeMenu: 'ማውጫውን ይዝጉ',
+  call: 'ይደውሉ',
+  birr: 'ብር',
+  birrAmount: '{{amount}} ብር',
+  km: '{{value}} ኪ.ሜ',
+  minutes: '{{value}} ደቂቃ',
+  loadFailed: 'መጫን አልተቻለም',
+  roles: { passenger: 'ተሳፋሪ', driver: 'ሹፌር', operator: 'ኦፕሬተር' },
+  rating: {
+    new: 'አዲስ',
+    average: 'ደረጃ ከ5 {{value}}',
+    stars_one: '{{count}} ኮከብ',
+    stars_other: '{{count}} ኮከቦች',
+  },
+  photo: {
+    take: 'ፎቶ ያንሱ',
+    choose: 'ፎቶ ይምረጡ',
+    action: '{{action}}፦ {{label}}',
+    cameraDenied: 'በስልክዎ ቅንብሮች ካሜራውን ይፍቀዱ ወይም ፎቶ ይምረጡ።',
+    failed: 'ፎቶው አልተከፈተም። ሌላ ይሞክሩ።',
+  },
+};

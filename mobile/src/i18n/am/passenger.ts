@@ -1,0 +1,3 @@
+import type { passenger as english } from '../en/passenger';
+
+export const passenger: typeof english = {};

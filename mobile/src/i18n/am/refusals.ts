@@ -1,0 +1,61 @@
+import type { refusals as english } from '../en/refusals';
+import { operatorRefusals } from './operator';
+import { placesRefusals } from './places';
+import { safetyRefusals } from './safety';
+
+export const refusals: typeof english = {
+  network_error: 'ግንኙነት የለም። ዳታዎን አረጋግጠው እንደገና ይሞክሩ።',
+  timeout: 'ግንኙነቱ በጣም ዘግይቷል። እንደገና ይሞክሩ።',
+  location_denied: 'አደይ ያሉበትን ቦታ እንዲያውቅ አልተፈቀደለትም።',
+  location_unavailable: 'ያሉበትን ቦታ ማግኘት አልቻልንም። ሎኬሽን መብራቱን ያረጋግጡ።',
+
+  invalid_input: 'በትክክል ያልተሞላ ነገር አለ። አስተካክለው እንደገና ይሞክሩ።',
+  unauthenticated: 'እባክዎ እንደገና ይግቡ።',
+  wrong_role: 'በእርስዎ መለያ ይህን ማድረግ አይቻልም።',
+  not_found: 'ይህ አልተገኘም። ተወግዶ ሊሆን ይችላል።',
+  payload_too_large: 'ይህ ለመላክ በጣም ትልቅ ነው።',
+  too_many_requests: 'ሙከራ በዝቷል። ትንሽ ቆይተው እንደገና ይሞክሩ።',
+  internal_error: 'ችግር ተፈጥሯል። እንደገና ይሞክሩ።',
+  service_unavailable: 'አደይ ለጊዜው ምላሽ እየሰጠ አይደለም። ትንሽ ቆይተው ይሞክሩ።',
+
+  wrong_code: 'ኮዱ ትክክል አይደለም። አረጋግጠው እንደገና ይሞክሩ።',
+  code_expired: 'ይህ ኮድ ከእንግዲህ አይሠራም። አዲስ ኮድ ይጠይቁ።',
+  sms_not_configured: 'በኤስኤምኤስ ኮድ መላክ አይቻልም። ኢሜይልዎን ይጠቀሙ።',
+  invalid_photo: 'ፎቶውን ማንበብ አልቻልንም። ሌላ ይሞክሩ።',
+  suspended: 'መለያዎ ታግዷል።',
+  sign_up_required: 'መጀመሪያ ምዝገባዎን ያጠናቅቁ።',
+  not_approved: 'ማረጋገጫ በመጠባበቅ ላይ።',
+  licence_expired: 'የመንጃ ፈቃዱ ጊዜ አልፏል።',
+  account_exists: 'ይህ መለያ አስቀድሞ ተመዝግቧል።',
+  last_operator: 'ቢያንስ አንድ ኦፕሬተር ያስፈልጋል። መጀመሪያ ሌላ ይጨምሩ።',
+  trip_active: 'በጉዞ ላይ እያሉ ይህን ማድረግ አይቻልም።',
+  application_not_pending: 'ይህ ማመልከቻ አስቀድሞ ታይቷል።',
+  application_changed: 'ማመልከቻው ተቀይሯል። እንደገና ይመልከቱት።',
+  photo_too_large: 'ፎቶው በጣም ትልቅ ነው። ከ15 ሜባ በታች የሆነ ይጠቀሙ።',
+  code_requested_too_soon: 'ኮድ አሁን ልከናል። እንደገና ለመጠየቅ 30 ሰከንድ ይጠብቁ።',
+  code_limit_reached: 'ብዙ ኮዶች ተጠይቀዋል። ከአንድ ሰዓት በኋላ ይሞክሩ።',
+  code_delivery_failed: 'ኮዱን መላክ አልቻልንም። እንደገና ይሞክሩ።',
+
+  pre_order_too_soon: 'ከአሁን ቢያንስ 30 ደቂቃ በኋላ ያለ ሰዓት ይምረጡ።',
+  pre_order_too_far: 'በሚቀጥሉት 7 ቀናት ውስጥ ያለ ሰዓት ይምረጡ።',
+  wrong_pin: 'ፒኑ ትክክል አይደለም። ተሳፋሪውን እንደገና ይጠይቁ።',
+  live_trip_exists: 'በሂደት ላይ ያለ ጉዞ አለዎት።',
+  pre_order_limit_reached: 'ከ3 በላይ የቀጠሮ ጉዞዎች መያዝ አይቻልም።',
+  invalid_transition: 'የጉዞው ሁኔታ ስለተቀየረ ይህን ማድረግ አይቻልም።',
+  offer_closed: 'ይህ የጉዞ ጥያቄ አልፏል።',
+  driver_busy: 'መጀመሪያ የያዙትን ጉዞ ያጠናቅቁ።',
+  pre_order_unavailable: 'ይህ የቀጠሮ ጉዞ ከእንግዲህ አይገኝም።',
+  claim_overlaps: 'ይህ ከሌላ ጉዞዎ ጋር ይጋጫል።',
+  on_my_way_too_early: 'መነሳት የሚችሉት ለቀጠሮው አንድ ሰዓት ሲቀረው ጀምሮ ነው።',
+  no_show_too_early: 'በመነሻው 5 ደቂቃ፣ እንዲሁም እስከ ቀጠሮው ሰዓት ይጠብቁ።',
+  track_limit_reached: 'ጉዞው በጣም ስለረዘመ ተጨማሪ መንገድ መመዝገብ አይቻልም።',
+  trip_not_completed: 'ይህ ጉዞ አልተጠናቀቀም።',
+  already_rated: 'ለዚህ ጉዞ አስቀድመው ደረጃ ሰጥተዋል።',
+  rating_window_closed: 'ደረጃ መስጠት የሚቻለው በ7 ቀናት ውስጥ ብቻ ነው።',
+  pin_locked: 'የተሳሳተ ፒን በዝቷል። ከ5 ደቂቃ በኋላ ይሞክሩ።',
+  booking_paused: 'ሦስት ጉዞዎች ስለተሰረዙ ለ15 ደቂቃ ማዘዝ አይችሉም።',
+
+  ...operatorRefusals,
+  ...placesRefusals,
+  ...safetyRefusals,
+};

@@ -1,0 +1,3 @@
+import type { time as english } from '../en/time';
+
+export const time: typeof english = {};
