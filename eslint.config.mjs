@@ -18,7 +18,7 @@ const SERVER_LAYERS = [
   ['meter', 'presence', 'places', 'favourites', 'fares', 'photos'],
   ['realtime'],
   ['auth'],
-  ['messaging'],
+  ['messaging', 'audit'],
   ['database', 'common'],
 ];
 const APP_LAYERS = [
@@ -44,7 +44,7 @@ function createLayerZones(root, layers) {
 }
 
 export default defineConfig(
-  { ignores: ['**/dist/', '**/.expo/', 'mobile/{android,ios}/', 'e2e/test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'mobile/{android,ios,dist-all}/', 'e2e/test-results/'] },
   js.configs.recommended,
   typescript.configs.strict,
   prettier,

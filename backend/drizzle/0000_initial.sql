@@ -169,7 +169,7 @@ CREATE TABLE "trip_points" (
 	"at" timestamp (3) with time zone NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"accuracy" real,
+	"accuracy" double precision,
 	CONSTRAINT "trip_points_trip_id_at_pk" PRIMARY KEY("trip_id","at")
 );
 --> statement-breakpoint
@@ -304,6 +304,7 @@ CREATE UNIQUE INDEX "trusted_contacts_one_per_phone" ON "trusted_contacts" USING
 CREATE INDEX "trip_messages_by_trip" ON "trip_messages" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "trip_messages_by_passenger" ON "trip_messages" USING btree ("passenger_id");--> statement-breakpoint
 CREATE INDEX "trip_messages_by_driver" ON "trip_messages" USING btree ("driver_id");--> statement-breakpoint
+CREATE INDEX "trip_points_by_time" ON "trip_points" USING btree ("at");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_live_per_driver" ON "trips" USING btree ("driver_id") WHERE ended_at is null and not claimed and driver_id is not null;--> statement-breakpoint
 CREATE INDEX "trips_open_by_passenger" ON "trips" USING btree ("passenger_id") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "trips_claims_by_driver" ON "trips" USING btree ("driver_id") WHERE claimed;--> statement-breakpoint
@@ -312,6 +313,9 @@ CREATE INDEX "trips_open_pre_orders" ON "trips" USING btree ("scheduled_for") WH
 CREATE INDEX "trips_by_passenger" ON "trips" USING btree ("passenger_id","created_at");--> statement-breakpoint
 CREATE INDEX "trips_by_driver" ON "trips" USING btree ("driver_id","created_at") WHERE driver_id is not null;--> statement-breakpoint
 CREATE INDEX "trips_fares_by_driver" ON "trips" USING btree ("driver_id","ended_at") WHERE final_fare is not null;--> statement-breakpoint
+CREATE INDEX "trips_open_by_creation" ON "trips" USING btree ("created_at") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "trips_by_rider_name" ON "trips" USING gin (to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(lower(rider_name), 't[sz]', 's', 'g'), '([cst])h', '\1', 'g'), 'gn', 'n', 'g'), 'ph', 'f', 'g'), '[ሀሐኀአዐባቧቫቯቻቿጫጯዳዷኣኧዓ዗ፋፏጋጏሃሇሓሗኃኇኻ኿ጃጇዣዧቃቇካኯላሏማሟናኗኛኟጳጷፓፗራሯሣሧሳሷሻሿጻጿፃፇታቷጣጧዋዏያዯዛዟ]', '\&a', 'g'), '[ቡቦቩቮቹቾጩጮዱዶኡኦዑዖፉፎጉጎሁሆሑሖኁኆኹኾጁጆዡዦቁቆኩኮሉሎሙሞኑኖኙኞጱጶፑፖሩሮሡሦሱሶሹሾጹጾፁፆቱቶጡጦዉዎዩዮዙዞ]', '\&o', 'g'), 'በቡቢባቤብቦቧቨቩቪቫቬቭቮቯቸቹቺቻቼችቾቿጨጩጪጫጬጭጮጯደዱዲዳዴድዶዷአኡኢኣኤእኦኧዐዑዒዓዔዕዖ዗ፈፉፊፋፌፍፎፏገጉጊጋጌግጎጏሀሁሂሃሄህሆሇሐሑሒሓሔሕሖሗኀኁኂኃኄኅኆኇኸኹኺኻኼኽኾ኿ጀጁጂጃጄጅጆጇዠዡዢዣዤዥዦዧቀቁቂቃቄቅቆቇከኩኪካኬክኮኯለሉሊላሌልሎሏመሙሚማሜምሞሟነኑኒናኔንኖኗኘኙኚኛኜኝኞኟጰጱጲጳጴጵጶጷፐፑፒፓፔፕፖፗረሩሪራሬርሮሯሠሡሢሣሤሥሦሧሰሱሲሳሴስሶሷሸሹሺሻሼሽሾሿጸጹጺጻጼጽጾጿፀፁፂፃፄፅፆፇተቱቲታቴትቶቷጠጡጢጣጤጥጦጧወዉዊዋዌውዎዏየዩዪያዬይዮዯዘዙዚዛዜዝዞዟviéqu', 'bbbbbbbbbbbbbbbbccccccccccccccccddddddddeeeeeeeeeeeeeeeeffffffffgggggggghhhhhhhhhhhhhhhhhhhhhhhhhhhhhhhhjjjjjjjjjjjjjjjjkkkkkkkkkkkkkkkkllllllllmmmmmmmmnnnnnnnnnnnnnnnnpppppppppppppppprrrrrrrrssssssssssssssssssssssssssssssssssssssssttttttttttttttttwwwwwwwwyyyyyyyyzzzzzzzzbeeko'), '[''’]', '', 'g'), '[^a-z0-9]+', ' ', 'g'), 'wo', 'w', 'g'), '(?<=\w)[ey]|e(?=[ao])', '', 'g'), '([a-z])\1+', '\1', 'g'))) WHERE rider_name is not null;--> statement-breakpoint
+CREATE INDEX "trips_by_plate_suffix" ON "trips" USING btree (reverse(translate(upper(car ->> 'plate'), 'አኦሮ -–—._/·፡።', 'AOR')) text_pattern_ops) WHERE car is not null and ended_at is not null;--> statement-breakpoint
 CREATE INDEX "trips_by_creation" ON "trips" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "trips_by_rider_phone" ON "trips" USING btree ("rider_phone","created_at") WHERE rider_phone is not null;--> statement-breakpoint
 CREATE INDEX "trips_awaiting_review" ON "trips" USING btree ("created_at") WHERE review_flag is not null and reviewed_at is null;

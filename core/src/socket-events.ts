@@ -13,7 +13,9 @@ export type ServerEvents = {
   [Name in ServerEventName]: (payload: ServerEventPayloads[Name]) => void;
 };
 
+/** Called once the position is stored. `nowMs` keeps the phone on the server's clock. */
+export type PositionAcknowledgement = (online: boolean, nowMs: number) => void;
+
 export interface ClientEvents {
-  /** `acknowledge` is called once the position is stored, with whether the driver is online. */
-  position: (position: Position, acknowledge?: (online: boolean) => void) => void;
+  position: (position: Position, acknowledge?: PositionAcknowledgement) => void;
 }

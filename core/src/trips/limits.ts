@@ -13,7 +13,10 @@ export const MAX_CONSECUTIVE_EXPIRED_OFFERS = 3;
 
 export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
 export const MAX_NOTE_LENGTH = 140;
+export const MAX_STATUS_REASON_LENGTH = 300;
 export const MAX_POINTS_PER_BATCH = 500;
+export const MAX_POINTS_PER_TRIP = 20_000;
+export const TRACK_RETENTION_MS = 90 * DAY_MS;
 /** A final fare of this multiple of the estimate, or more, is marked for an operator. */
 export const FARE_REVIEW_RATIO = 1.5;
 

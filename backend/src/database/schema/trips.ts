@@ -18,13 +18,13 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
-  real,
   smallint,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns';
+import { toDocumentKey, toNameVector } from '../search-keys';
 import { users } from './users';
 
 export const tripStatusEnum = pgEnum('trip_status', TRIP_STATUSES);
@@ -109,6 +109,15 @@ export const trips = pgTable(
     index('trips_fares_by_driver')
       .on(table.driverId, table.endedAt)
       .where(sql`final_fare is not null`),
+    index('trips_open_by_creation')
+      .on(table.createdAt)
+      .where(sql`ended_at is null`),
+    index('trips_by_rider_name')
+      .using('gin', toNameVector(sql`rider_name`))
+      .where(sql`rider_name is not null`),
+    index('trips_by_plate_suffix')
+      .on(sql`reverse(${toDocumentKey(sql`car ->> 'plate'`)}) text_pattern_ops`)
+      .where(sql`car is not null and ended_at is not null`),
     index('trips_by_creation').on(table.createdAt),
     index('trips_by_rider_phone')
       .on(table.riderPhone, table.createdAt)
@@ -119,6 +128,9 @@ export const trips = pgTable(
   ],
 );
 export type TripRow = typeof trips.$inferSelect;
+
+/** Selects the trips that keep a driver busy, through `trips_one_live_per_driver`. */
+export const IS_LIVE_WITH_DRIVER = sql`${trips.endedAt} is null and not ${trips.claimed} and ${trips.driverId} is not null`;
 
 export const tripTransitions = pgTable(
   'trip_transitions',
@@ -148,7 +160,10 @@ export const tripPoints = pgTable(
     at: timestamptz().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    accuracy: real(),
+    accuracy: doublePrecision(),
   },
-  (table) => [primaryKey({ columns: [table.tripId, table.at] })],
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.at] }),
+    index('trip_points_by_time').on(table.at),
+  ],
 );
