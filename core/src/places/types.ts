@@ -3,6 +3,8 @@ import type { LatLng } from '../geo';
 
 export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_FAVOURITE_LABEL_LENGTH = 40;
+export const MAX_FAVOURITES = 50;
+export const MAX_PLACE_NAME_LENGTH = 150;
 
 export interface Stop extends LatLng {
   address: string;
@@ -37,6 +39,14 @@ export const PLACE_KINDS = [
   'other',
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+/** A searchable place. One that an operator added may have a name in one language only. */
+export interface PlaceDetails extends LatLng {
+  name: string;
+  nameAm: string;
+  altNames: string[];
+  kind: PlaceKind;
+}
 
 export interface PlaceSearchResult extends LocalizedStop {
   name: string;

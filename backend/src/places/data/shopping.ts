@@ -1,0 +1,65 @@
+// Positions © OpenStreetMap contributors, ODbL 1.0. Names are model-labelled.
+import type { PlaceGroup } from './place-group';
+
+export const SHOPPING: PlaceGroup[] = [
+  {
+    kind: 'mall',
+    prominence: 'famous',
+    rows: [
+      ['Century Mall', 'ሴንቸሪ ሞል', 9.0194, 38.8139, 'bole'],
+      ['Dembel City Center', 'ደምበል ሲቲ ሴንተር', 9.0047, 38.767, 'kirkos', 'Dembel'],
+      ['Edna Mall', 'ኤድና ሞል', 8.9971, 38.7867, 'bole', 'Matti Cinema'],
+      ['Friendship Mall', 'ፍሬንድሺፕ ሞል', 8.99, 38.786, 'bole', 'Friendship Building'],
+      ['Zefmesh Grand Mall', 'ዘፍመሽ ግራንድ ሞል', 9.0206, 38.8002, 'yeka'],
+    ],
+  },
+  {
+    kind: 'mall',
+    prominence: 'known',
+    rows: [
+      ['Adams Pavilion', 'አዳምስ ፓቪሊዮን', 8.995, 38.7391, 'kirkos'],
+      ['Bahran Mall', 'ባህራን ሞል', 9.0138, 38.7739, 'kirkos'],
+      ['Berhane Africa Mall', 'ብርሃነ አፍሪካ ሞል', 8.9958, 38.788, 'bole'],
+      ['Delina Mall', 'ደሊና ሞል', 8.9619, 38.7156, 'nifasSilkLafto'],
+      ['Gast Mall', 'ጋስት ሞል', 9.0211, 38.8419, 'bole'],
+      ['Getu Commercial Center', 'ጌቱ የንግድ ማዕከል', 9.0023, 38.7696, 'kirkos'],
+      ['Grace Plaza', 'ግሬስ ፕላዛ', 9.0012, 38.7822, 'bole'],
+      ['Jossy Mall', 'ጆሲ ሞል', 9.0343, 38.8282, 'yeka'],
+      ['Kurtu Commercial Center', 'ቁርጡ የንግድ ማዕከል', 9.0346, 38.744, 'arada'],
+      ['Lex Plaza', 'ሌክስ ፕላዛ', 9.0147, 38.7823, 'yeka'],
+      ['Mafi City Mall', 'ማፊ ሲቲ ሞል', 8.9963, 38.7875, 'bole'],
+      ['Morning Star Mall', 'ሞርኒንግ ስታር ሞል', 8.9965, 38.7865, 'bole'],
+      ['Nega City Mall', 'ነጋ ሲቲ ሞል', 9.0164, 38.7657, 'kirkos'],
+      ['Selam City Mall', 'ሰላም ሲቲ ሞል', 8.9933, 38.7912, 'bole'],
+      ['Shoa Shopping Center', 'ሸዋ የገበያ ማዕከል', 8.9887, 38.7238, 'nifasSilkLafto'],
+      ['Snap Plaza', 'ስናፕ ፕላዛ', 8.9898, 38.7872, 'bole'],
+      ['Sofia Mall', 'ሶፊያ ሞል', 8.9805, 38.7498, 'nifasSilkLafto'],
+    ],
+  },
+  {
+    kind: 'market',
+    prominence: 'famous',
+    rows: [['Shola Market', 'ሾላ ገበያ', 9.0241, 38.7948, 'yeka']],
+  },
+  {
+    kind: 'market',
+    prominence: 'known',
+    rows: [
+      ['Akaki Market', 'አቃቂ ገበያ', 8.868, 38.7868, 'akakiKality'],
+      ['Amede Market', 'አመዴ ገበያ', 9.0328, 38.7352, 'addisKetema'],
+      ['Asko Saturday Market', 'አስኮ ቅዳሜ ገበያ', 9.0622, 38.6918, 'kolfeKeranio'],
+      ['Berbere Berenda', 'በርበሬ በረንዳ', 9.0263, 38.7405, 'lideta'],
+      ['Bomb Tera', 'ቦምብ ተራ', 9.0293, 38.7397, 'addisKetema'],
+      ['Dubai Tera', 'ዱባይ ተራ', 9.0313, 38.7382, 'addisKetema'],
+      ['Japan Market', 'ጃፓን ገበያ', 8.9897, 38.7816, 'bole'],
+      ['Kolfe Taiwan Market', 'ኮልፌ ታይዋን ገበያ', 9.0446, 38.7181, 'addisKetema'],
+      ['Lafto Vegetable Market', 'ላፍቶ አትክልት ተራ', 8.9313, 38.7342, 'nifasSilkLafto'],
+      ['Military Tera', 'ሚሊተሪ ተራ', 9.0318, 38.7388, 'addisKetema'],
+      ['Minalesh Tera', 'ምናለሽ ተራ', 9.0258, 38.737, 'addisKetema'],
+      ['Shema Tera', 'ሸማ ተራ', 9.0284, 38.7366, 'addisKetema'],
+      ['Shiro Meda Market', 'ሽሮ ሜዳ ገበያ', 9.0634, 38.761, 'gulele'],
+      ['Sidamo Tera', 'ሲዳሞ ተራ', 9.0294, 38.741, 'addisKetema'],
+      ['Zenebework Market', 'ዘነበወርቅ ገበያ', 8.9844, 38.7057, 'kolfeKeranio'],
+    ],
+  },
+];

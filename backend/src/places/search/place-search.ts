@@ -1,0 +1,110 @@
+import { getDistanceKm, PLACE_KINDS, type LatLng } from '@adey/core';
+import { listNames, type CatalogPlace, type Prominence } from '../catalog-place';
+import { AREAS } from '../data/areas';
+import { foldWords } from './fold';
+import { KIND_WORDS } from './kind-words';
+import { listPhrases, NameIndex, type Phrase } from './name-index';
+
+const MAX_QUERY_WORDS = 8;
+const GENERIC_WORD_WEIGHT = 0.4;
+const MIN_GENERIC_WORD_SIMILARITY = 0.9;
+/** The value of a word that matches a place's kind or sub-city, relative to one in its name. */
+const CONTEXT_WEIGHT = 0.8;
+const MIN_TEXT_SCORE = 0.62;
+
+// A query that matches fully scores 1. These bonuses order the places that match about equally.
+const WHOLE_NAME_BONUS = 0.1;
+const PROMINENCE_BONUSES: Record<Prominence, number> = { famous: 0.16, known: 0.11, local: 0 };
+const NEARNESS_BONUS = 0.02;
+
+interface Query {
+  phrases: Phrase[];
+  /** One per word, with a sum of 1. */
+  wordWeights: number[];
+}
+
+/** For each item that matches part of the query, its best score for each word. */
+function scoreWords<Item>(index: NameIndex<Item>, query: Query): Map<Item, number[]> {
+  const scoresByItem = new Map<Item, number[]>();
+  for (const { spelling, firstWordIndex, wordCount } of query.phrases) {
+    for (const { similarity, nameShares } of index.findMatches(spelling)) {
+      for (const [item, nameShare] of nameShares) {
+        const scores = scoresByItem.get(item) ?? query.wordWeights.map(() => 0);
+        scoresByItem.set(item, scores);
+        const bonus = (WHOLE_NAME_BONUS * nameShare) / wordCount;
+        for (let word = firstWordIndex; word < firstWordIndex + wordCount; word += 1) {
+          const score = similarity * ((query.wordWeights[word] ?? 0) + bonus);
+          scores[word] = Math.max(scores[word] ?? 0, score);
+        }
+      }
+    }
+  }
+  return scoresByItem;
+}
+
+export class PlaceSearch {
+  private readonly bundledIndex = new NameIndex<CatalogPlace>(1);
+  // Thousands of local places start with any two consonants, and none of them would rank.
+  private readonly localIndex = new NameIndex<CatalogPlace>(3);
+  private readonly kindIndex = new NameIndex<string>(1);
+  private readonly areaIndex = new NameIndex<string>(1);
+
+  constructor() {
+    for (const kind of PLACE_KINDS) {
+      for (const word of KIND_WORDS[kind]) this.kindIndex.addName(kind, word);
+    }
+    for (const [areaId, { en }] of Object.entries(AREAS)) this.areaIndex.addName(areaId, en);
+  }
+
+  addPlace(place: CatalogPlace): void {
+    for (const name of listNames(place)) this.getIndex(place).addName(place, name);
+  }
+
+  removePlace(place: CatalogPlace): void {
+    for (const name of listNames(place)) this.getIndex(place).removeName(place, name);
+  }
+
+  /** The best matches first. Of equal matches, the one nearest to `position` comes first. */
+  findPlaces(text: string, limit: number, position?: LatLng): CatalogPlace[] {
+    const query = this.parseQuery(text);
+    const scoresByKind = scoreWords(this.kindIndex, query);
+    const scoresByArea = scoreWords(this.areaIndex, query);
+    const results: { place: CatalogPlace; score: number }[] = [];
+
+    for (const index of [this.bundledIndex, this.localIndex]) {
+      for (const [place, nameScores] of scoreWords(index, query)) {
+        const kindScores = scoresByKind.get(place.kind);
+        const areaScores = scoresByArea.get(place.areaId);
+        const textScore = nameScores.reduce((sum, nameScore, word) => {
+          const contextScore = Math.max(kindScores?.[word] ?? 0, areaScores?.[word] ?? 0);
+          return sum + Math.max(nameScore, CONTEXT_WEIGHT * contextScore);
+        }, 0);
+        if (textScore < MIN_TEXT_SCORE) continue;
+        const nearness = position ? NEARNESS_BONUS / (1 + getDistanceKm(position, place)) : 0;
+        results.push({ place, score: textScore + PROMINENCE_BONUSES[place.prominence] + nearness });
+      }
+    }
+    results.sort((first, second) => second.score - first.score);
+    return results.slice(0, limit).map(({ place }) => place);
+  }
+
+  private parseQuery(text: string): Query {
+    const words = foldWords(text).slice(0, MAX_QUERY_WORDS);
+    const weights = words.map((word) => (this.isGenericWord(word) ? GENERIC_WORD_WEIGHT : 1));
+    const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+    return {
+      phrases: listPhrases(words),
+      wordWeights: weights.map((weight) => weight / totalWeight),
+    };
+  }
+
+  private isGenericWord(word: string): boolean {
+    return this.kindIndex
+      .findMatches(word)
+      .some(({ similarity }) => similarity >= MIN_GENERIC_WORD_SIMILARITY);
+  }
+
+  private getIndex(place: CatalogPlace): NameIndex<CatalogPlace> {
+    return place.prominence === 'local' ? this.localIndex : this.bundledIndex;
+  }
+}
