@@ -1,0 +1,77 @@
+import { SECOND_MS, type RefusalBody } from '@adey/core';
+import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
+
+import { getServices } from '../services';
+import { getCachedToken, loadToken } from '../storage/sessionToken';
+import { createEmitter } from '../utils/emitter';
+import { ApiError } from './apiError';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+export const axiosInstance = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** Emits after each request whether the API answered it. */
+export const reachabilityEmitter = createEmitter<boolean>();
+/** Emits when the server refuses the current token. */
+export const sessionRefusalEmitter = createEmitter<'unauthenticated' | 'suspended'>();
+
+export function createAuthHeaders(token: string | null | undefined): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+function convertToApiError({ code, message, response }: AxiosError<RefusalBody>): ApiError {
+  if (response?.data?.code) {
+    const { data, status } = response;
+    return new ApiError(data.code, data.message, status, data.fields);
+  }
+  // A response without a refusal code comes from a proxy, so it says nothing about the request.
+  if (response) return new ApiError('service_unavailable', message, 503);
+  return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error', message);
+}
+
+async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  const token = await loadToken();
+  // Without this type, axios labels FormData as URL-encoded on Android, and the upload fails.
+  const contentType = config.data instanceof FormData && { 'Content-Type': 'multipart/form-data' };
+  try {
+    const response = await axiosInstance.request<Body>({
+      ...config,
+      baseURL: getServices().apiUrl,
+      headers: { ...createAuthHeaders(token), ...contentType },
+    });
+    reachabilityEmitter.emit(true);
+    return response.data;
+  } catch (cause) {
+    if (!axios.isAxiosError<RefusalBody>(cause)) throw cause;
+    const error = convertToApiError(cause);
+    reachabilityEmitter.emit(error.status !== undefined && error.code !== 'service_unavailable');
+    const isCurrentToken = Boolean(token) && token === getCachedToken();
+    if (isCurrentToken && (error.code === 'unauthenticated' || error.code === 'suspended')) {
+      sessionRefusalEmitter.emit(error.code);
+    }
+    throw error;
+  }
+}
+
+/** Each method resolves to the response body and rejects with an `ApiError`. */
+export const http = {
+  get: <Body>(url: string, params?: object): Promise<Body> => sendRequest({ url, params }),
+  getBlob: (url: string): Promise<Blob> => sendRequest({ url, responseType: 'blob' }),
+  post: <Body = void>(url: string, data?: unknown): Promise<Body> =>
+    sendRequest({ method: 'post', url, data }),
+  put: <Body = void>(url: string, data?: unknown): Promise<Body> =>
+    sendRequest({ method: 'put', url, data }),
+  patch: <Body = void>(url: string, data?: unknown): Promise<Body> =>
+    sendRequest({ method: 'patch', url, data }),
+  delete: <Body = void>(url: string): Promise<Body> => sendRequest({ method: 'delete', url }),
+};
+
+export function getAuthorizedSource(path: string): {
+  uri: string;
+  headers: Record<string, string>;
+} {
+  return { uri: `${getServices().apiUrl}${path}`, headers: createAuthHeaders(getCachedToken()) };
+}

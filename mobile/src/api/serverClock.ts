@@ -1,0 +1,68 @@
+import { MINUTE_MS, SECOND_MS } from '@adey/core';
+
+import { createJsonStorage } from '../storage/jsonStorage';
+import { createEmitter } from '../utils/emitter';
+
+const TOLERANCE_MS = SECOND_MS / 4;
+/**
+ * The monotonic clock stops in deep sleep, which looks like the device clock moving forward. The
+ * location task wakes the phone well within this time, so a larger jump is a changed clock.
+ */
+const MAX_SLEEP_MS = MINUTE_MS;
+
+// Stored so that the clock is also right after a restart without a connection.
+const offsetStorage = createJsonStorage<number>('adey.clockOffset');
+const adjustmentEmitter = createEmitter();
+
+/** Server time minus device time. */
+let offsetMs = 0;
+/** Device time minus monotonic time at the previous reading. */
+let monotonicOriginMs = Date.now() - performance.now();
+let isLongSleepPossible = false;
+
+export const onClockAdjusted = adjustmentEmitter.subscribe;
+
+function setOffset(newOffsetMs: number): void {
+  offsetMs = Math.round(newOffsetMs);
+  void offsetStorage.write(offsetMs);
+}
+
+function compensateForDeviceClockChange(): void {
+  const originMs = Date.now() - performance.now();
+  const jumpMs = originMs - monotonicOriginMs;
+  monotonicOriginMs = originMs;
+  const isClockChange = jumpMs < -SECOND_MS || (jumpMs > MAX_SLEEP_MS && !isLongSleepPossible);
+  if (isClockChange) setOffset(offsetMs - jumpMs);
+}
+
+export function getServerNowMs(): number {
+  compensateForDeviceClockChange();
+  return Date.now() + offsetMs;
+}
+
+export function getServerNow(): Date {
+  return new Date(getServerNowMs());
+}
+
+/** Set while the app is in the background with no location task to wake the phone. */
+export function setLongSleepPossible(isPossible: boolean): void {
+  compensateForDeviceClockChange();
+  isLongSleepPossible = isPossible;
+}
+
+/**
+ * The server read `serverMs` during a round trip of `roundTripMs` that has just ended. An estimate
+ * that already agrees with the sample is kept, so a slow response cannot make the clock worse.
+ */
+export function syncServerClock(serverMs: number, roundTripMs: number): void {
+  const errorMs = serverMs + roundTripMs / 2 - getServerNowMs();
+  if (Math.abs(errorMs) > roundTripMs / 2 + TOLERANCE_MS) {
+    setOffset(offsetMs + errorMs);
+    adjustmentEmitter.emit();
+  }
+}
+
+export async function restoreServerClock(): Promise<void> {
+  offsetMs = (await offsetStorage.read()) ?? 0;
+  monotonicOriginMs = Date.now() - performance.now();
+}

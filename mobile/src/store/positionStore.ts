@@ -1,0 +1,136 @@
+import { SECOND_MS } from '@adey/core';
+import { create } from 'zustand';
+
+import { ApiError } from '../api/apiError';
+import { getServerNowMs } from '../api/serverClock';
+import { onAppForeground } from '../device/appState';
+import type { Fix, LocationPermission, TimedFix } from '../location/locationSource';
+import { getServices } from '../services';
+import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
+import { resetStore } from './resetStore';
+
+interface PositionState {
+  permission: LocationPermission;
+  /** The last known position, however old. */
+  fix: TimedFix | null;
+  /** False from a watcher error until the next fix. */
+  hasSignal: boolean;
+}
+
+const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+
+export const usePositionStore = create<PositionState>(() => ({
+  permission: 'undetermined',
+  fix: null,
+  hasSignal: false,
+}));
+
+let subscriberCount = 0;
+let stopWatcher: Unsubscribe | null = null;
+
+export function receiveFix(fix: TimedFix): void {
+  usePositionStore.setState({ fix, hasSignal: true });
+}
+
+/** The last known position, however old. */
+export function getOwnPosition(): Fix | null {
+  return usePositionStore.getState().fix;
+}
+
+export function getFreshFix(): TimedFix | null {
+  const { fix, hasSignal } = usePositionStore.getState();
+  const { maxFixAgeMs = Infinity } = getServices().locationSource;
+  return fix && hasSignal && getServerNowMs() - fix.atMs <= maxFixAgeMs ? fix : null;
+}
+
+function handleWatcherError(): void {
+  usePositionStore.setState({ hasSignal: false });
+  void refreshPermission();
+}
+
+function closeWatcher(): void {
+  stopWatcher?.();
+  stopWatcher = null;
+}
+
+/** Keeps one watcher open while it is both needed and permitted. */
+function updateWatcher(): void {
+  if (subscriberCount > 0 && usePositionStore.getState().permission === 'granted') {
+    stopWatcher ??= getServices().locationSource.watchPosition(
+      (fix) => receiveFix({ ...fix, atMs: getServerNowMs() }),
+      handleWatcherError,
+    );
+  } else if (stopWatcher) {
+    closeWatcher();
+    usePositionStore.setState({ hasSignal: false });
+  }
+}
+
+function setPermission(permission: LocationPermission): LocationPermission {
+  usePositionStore.setState({ permission });
+  updateWatcher();
+  return permission;
+}
+
+async function refreshPermission(): Promise<LocationPermission> {
+  return setPermission(await getServices().locationSource.getPermission());
+}
+
+/** A watcher that failed to open, as with location turned off, does not recover by itself. */
+function retryWatcher(): Promise<LocationPermission> {
+  if (!getFreshFix()) closeWatcher();
+  return refreshPermission();
+}
+
+export async function requestLocationPermission(): Promise<LocationPermission> {
+  if ((await retryWatcher()) === 'granted') return 'granted';
+  return setPermission(await getServices().locationSource.requestPermission());
+}
+
+export function watchOwnPosition(): Unsubscribe {
+  subscriberCount += 1;
+  updateWatcher();
+  return () => {
+    subscriberCount -= 1;
+    updateWatcher();
+  };
+}
+
+function waitForFix(): Promise<Fix> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      unsubscribe();
+      reject(new ApiError('location_unavailable', `No fix within ${FIX_TIMEOUT_MS} ms.`));
+    }, FIX_TIMEOUT_MS);
+    const unsubscribe = usePositionStore.subscribe(() => {
+      const fix = getFreshFix();
+      if (!fix) return;
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(fix);
+    });
+  });
+}
+
+/** Asks for permission if needed, and resolves to a fresh fix. */
+export async function locateOwnPosition(): Promise<Fix> {
+  const permission = await requestLocationPermission();
+  if (permission !== 'granted') {
+    throw new ApiError('location_denied', `The location permission is ${permission}.`);
+  }
+  const stopWatching = watchOwnPosition();
+  try {
+    return getFreshFix() ?? (await waitForFix());
+  } finally {
+    stopWatching();
+  }
+}
+
+export function startPermissionMonitor(): Unsubscribe {
+  void refreshPermission();
+  return combineSubscriptions(
+    onAppForeground(() => void retryWatcher()),
+    closeWatcher,
+    () => resetStore(usePositionStore),
+  );
+}

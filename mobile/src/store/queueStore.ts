@@ -1,0 +1,59 @@
+import type { IsoTimestamp, TripPoint } from '@adey/core';
+import { create } from 'zustand';
+
+import type { TimedFix } from '../location/locationSource';
+
+/** A driver's tap on Arrived, Start or End that the server has not acknowledged. */
+export interface QueuedTap {
+  tripId: string;
+  status: 'arrived' | 'in_progress' | 'completed';
+  at: IsoTimestamp;
+}
+
+export interface RecordedTrack {
+  /** Includes uploaded points, because the provisional fare needs the whole track. */
+  points: TripPoint[];
+  /** The number of leading points that the server has acknowledged. */
+  uploadedCount: number;
+}
+
+interface QueueState {
+  taps: QueuedTap[];
+  /** Keyed by trip id. */
+  tracks: Record<string, RecordedTrack>;
+}
+
+const EMPTY_TRACK: RecordedTrack = { points: [], uploadedCount: 0 };
+
+export const useQueueStore = create<QueueState>(() => ({ taps: [], tracks: {} }));
+
+export function getRecordedTrack(tripId: string): RecordedTrack {
+  return useQueueStore.getState().tracks[tripId] ?? EMPTY_TRACK;
+}
+
+function setTrack(tripId: string, track: RecordedTrack): void {
+  useQueueStore.setState(({ tracks }) => ({ tracks: { ...tracks, [tripId]: track } }));
+}
+
+export function enqueuePoint(tripId: string, { lat, lng, accuracy, atMs }: TimedFix): void {
+  const track = getRecordedTrack(tripId);
+  const point = { lat, lng, accuracy, at: new Date(atMs).toISOString() };
+  setTrack(tripId, { ...track, points: [...track.points, point] });
+}
+
+export function acknowledgePoints(tripId: string, uploadedCount: number): void {
+  setTrack(tripId, { ...getRecordedTrack(tripId), uploadedCount });
+}
+
+export function deleteTrack(tripId: string): void {
+  const { [tripId]: deletedTrack, ...tracks } = useQueueStore.getState().tracks;
+  useQueueStore.setState({ tracks });
+}
+
+export function enqueueTap(tap: QueuedTap): void {
+  useQueueStore.setState(({ taps }) => ({ taps: [...taps, tap] }));
+}
+
+export function removeTaps(shouldRemove: (tap: QueuedTap) => boolean): void {
+  useQueueStore.setState(({ taps }) => ({ taps: taps.filter((tap) => !shouldRemove(tap)) }));
+}

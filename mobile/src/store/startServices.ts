@@ -1,0 +1,59 @@
+import { queryClient } from '../api/queryClient';
+import { getServerNowMs, restoreServerClock, setLongSleepPossible } from '../api/serverClock';
+import { isAppInForeground, onAppStateChange } from '../device/appState';
+import { backgroundLocation } from '../location/backgroundLocation';
+import type { BatchedFix } from '../location/locationSource';
+import { setServices, type AppServices } from '../services';
+import { unloadToken } from '../storage/sessionToken';
+import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
+import { onResync, startConnectionMonitor } from './connectionStore';
+import { isDriverOnDuty, sendDueReports } from './driverReporting';
+import { waitForStoreWrites } from './persistStore';
+import { receiveFix, startPermissionMonitor } from './positionStore';
+import { startSessionMonitor } from './sessionMonitor';
+import { restoreSession, unloadSession, useSessionStore } from './sessionStore';
+import { connectUserSocket, startUserServices, type UserServices } from './userServices';
+
+async function handleBackgroundFixes(fixes: BatchedFix[]): Promise<void> {
+  // The system keeps a task registered across restarts, also after the session has ended.
+  if (!isDriverOnDuty()) return backgroundLocation.stop();
+
+  const nowMs = getServerNowMs();
+  for (const { ageMs, ...fix } of fixes) receiveFix({ ...fix, atMs: nowMs - ageMs });
+  await connectUserSocket();
+  await sendDueReports();
+  await waitForStoreWrites();
+}
+
+/**
+ * Starts everything that runs without a screen. Call it at module scope, so that the location task
+ * also works when the system starts the app in the background.
+ *
+ * @returns A function that stops it all and clears memory but not storage, as killing the app does.
+ */
+export function startServices(services: AppServices): Unsubscribe {
+  setServices(services);
+  let userServices: UserServices | null = null;
+  const sessionRestored = restoreServerClock().then(restoreSession);
+
+  backgroundLocation.defineTask(async (fixes) => {
+    await sessionRestored;
+    await userServices?.started;
+    await handleBackgroundFixes(fixes);
+  });
+
+  return combineSubscriptions(
+    () => unloadSession('restoring'),
+    unloadToken,
+    useSessionStore.subscribe(({ user }, previous) => {
+      if (user?.id === previous.user?.id && user?.role === previous.user?.role) return;
+      userServices?.stop();
+      userServices = user && startUserServices(user);
+    }),
+    onAppStateChange(() => setLongSleepPossible(!isAppInForeground() && !isDriverOnDuty())),
+    startConnectionMonitor(),
+    startSessionMonitor(),
+    startPermissionMonitor(),
+    onResync(() => void queryClient.invalidateQueries()),
+  );
+}
