@@ -1,1 +1,26 @@
-export const map = {};
+export const map = {
+  label: 'Map',
+  recenter: 'Recentre the map',
+  kinds: {
+    neighbourhood: 'Neighbourhood',
+    square: 'Square',
+    rail_station: 'Rail station',
+    bus_station: 'Bus station',
+    airport: 'Airport',
+    hospital: 'Hospital',
+    university: 'University',
+    school: 'School',
+    hotel: 'Hotel',
+    mall: 'Mall',
+    market: 'Market',
+    church: 'Church',
+    mosque: 'Mosque',
+    condominium: 'Condominium',
+    embassy: 'Embassy',
+    office: 'Office',
+    bank: 'Bank',
+    landmark: 'Landmark',
+    town: 'Town',
+    other: 'Place',
+  },
+};

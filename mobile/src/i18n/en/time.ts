@@ -1,1 +1,19 @@
-export const time = {};
+export const time = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  namedDay: '{{name}}, {{date}}',
+  now: 'now',
+  future: 'in {{duration}}',
+  past: '{{duration}} ago',
+  hours: '{{value}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  pickupDetail: '{{clock}}, Ethiopian time · {{timeUntil}}',
+  pickupTime: 'Pickup time',
+  pickupTimeInAddis: 'Pickup time in Addis Ababa',
+  calendar: 'Calendar',
+  calendars: { gregorian: 'Gregorian', ethiopian: 'Ethiopian' },
+  dateParts: { day: 'Day', month: 'Month', year: 'Year' },
+  bothCalendars: '{{gregorian}} · {{ethiopian}} in the Ethiopian calendar',
+};

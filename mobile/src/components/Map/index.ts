@@ -1,0 +1,6 @@
+export { CityMap } from './CityMap';
+export { DotLayer } from './DotLayer';
+export * from './lines';
+export { MapCamera } from './MapCamera';
+export * from './markers';
+export type { MapDot } from './types';
