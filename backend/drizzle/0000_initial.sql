@@ -3,6 +3,7 @@ CREATE TYPE "public"."incident_kind" AS ENUM('sos', 'long_stop', 'off_route', 's
 CREATE TYPE "public"."incident_outcome" AS ENUM('everyone_safe', 'false_alarm', 'emergency_services', 'account_suspended', 'property_returned', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_category" AS ENUM('lost_property', 'behaviour', 'dangerous_driving', 'wrong_person', 'fare', 'other');--> statement-breakpoint
 CREATE TYPE "public"."offer_response" AS ENUM('pending', 'accepted', 'declined', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."message_channel" AS ENUM('sms', 'mail');--> statement-breakpoint
 CREATE TYPE "public"."offline_reason" AS ENUM('missed_offers', 'not_eligible');--> statement-breakpoint
 CREATE TYPE "public"."ride_check_answer" AS ENUM('ok', 'not_ok');--> statement-breakpoint
 CREATE TYPE "public"."ride_check_cause" AS ENUM('long_stop', 'off_route');--> statement-breakpoint
@@ -90,6 +91,18 @@ CREATE TABLE "trip_offers" (
 	"response" "offer_response" DEFAULT 'pending' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "outbox_messages" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "outbox_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid,
+	"channel" "message_channel" NOT NULL,
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"attempt_count" smallint DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "driver_presence" (
 	"driver_id" uuid PRIMARY KEY NOT NULL,
 	"online" boolean DEFAULT false NOT NULL,
@@ -127,6 +140,21 @@ CREATE TABLE "ride_checks" (
 CREATE TABLE "ride_monitors" (
 	"trip_id" uuid PRIMARY KEY NOT NULL,
 	"state" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"contact" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"contact" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" smallint DEFAULT 0 NOT NULL,
+	"used" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "share_links" (
@@ -293,11 +321,14 @@ CREATE INDEX "incidents_by_person" ON "incidents" USING gin ("people" jsonb_path
 CREATE UNIQUE INDEX "trip_offers_one_pending_per_trip" ON "trip_offers" USING btree ("trip_id") WHERE response = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "trip_offers_one_pending_per_driver" ON "trip_offers" USING btree ("driver_id") WHERE response = 'pending';--> statement-breakpoint
 CREATE INDEX "trip_offers_by_trip" ON "trip_offers" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "outbox_messages_by_due_time" ON "outbox_messages" USING btree ("channel","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "driver_presence_free_by_cell" ON "driver_presence" USING btree ("grid_cell") WHERE online and not busy;--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_one_per_trip_and_rater" ON "ratings" USING btree ("trip_id","from_user");--> statement-breakpoint
 CREATE INDEX "ratings_by_recipient" ON "ratings" USING btree ("to_user","created_at");--> statement-breakpoint
 CREATE INDEX "ride_checks_by_trip" ON "ride_checks" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "ride_checks_by_deadline" ON "ride_checks" USING btree ("answer_due_at") WHERE answer_due_at is not null;--> statement-breakpoint
+CREATE INDEX "sessions_by_contact" ON "sessions" USING btree ("contact");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_by_contact" ON "sign_in_codes" USING btree ("contact","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "share_links_one_per_owner_and_trip" ON "share_links" USING btree ("owner_id","trip_id");--> statement-breakpoint
 CREATE INDEX "sms_usage_by_user" ON "sms_usage" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "trusted_contacts_one_per_phone" ON "trusted_contacts" USING btree ("owner_id","phone");--> statement-breakpoint

@@ -4,6 +4,7 @@ import {
   type OnApplicationBootstrap,
   type OnModuleDestroy,
 } from '@nestjs/common';
+import { isDatabaseUnavailable } from '../database/database-errors';
 
 export const SWEEP_INTERVAL_MS = 250;
 
@@ -15,6 +16,9 @@ export interface SweepTask {
 
 interface ScheduledTask extends SweepTask {
   latestRun: Promise<void>;
+  /** True while `latestRun` has not started, so that further requests can share it. */
+  isQueued: boolean;
+  isDatabaseDown?: boolean;
   timer?: NodeJS.Timeout;
 }
 
@@ -25,9 +29,14 @@ export class SweeperService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly tasks: ScheduledTask[] = [];
   private stopped = false;
 
-  /** Call from `onModuleInit`. Runs of one task never overlap within a process. */
-  registerTask(task: SweepTask): void {
-    this.tasks.push({ ...task, latestRun: Promise.resolve() });
+  /**
+   * Call before the application has started. Runs of one task never overlap within a process.
+   * Returns a function that runs the task without waiting for its interval.
+   */
+  registerTask(task: SweepTask): () => void {
+    const scheduledTask = { ...task, latestRun: Promise.resolve(), isQueued: false };
+    this.tasks.push(scheduledTask);
+    return () => void this.runTask(scheduledTask);
   }
 
   onApplicationBootstrap(): void {
@@ -54,6 +63,7 @@ export class SweeperService implements OnApplicationBootstrap, OnModuleDestroy {
       try {
         await processRow(row);
       } catch (error) {
+        if (isDatabaseUnavailable(error)) throw error;
         this.logger.error({ err: error, rowId: row.id }, 'Sweep of a row failed');
       }
     }
@@ -68,9 +78,25 @@ export class SweeperService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   private runTask(task: ScheduledTask): Promise<void> {
-    task.latestRun = task.latestRun.then(task.run).catch((error: unknown) => {
-      this.logger.error({ err: error, task: task.name }, 'Sweep task failed');
+    if (task.isQueued || this.stopped) return task.latestRun;
+    task.isQueued = true;
+    task.latestRun = task.latestRun.then(async () => {
+      task.isQueued = false;
+      try {
+        await task.run();
+        task.isDatabaseDown = false;
+      } catch (error) {
+        this.logTaskError(task, error);
+      }
     });
     return task.latestRun;
+  }
+
+  /** Logs a database outage once for each task, instead of several times a second. */
+  private logTaskError(task: ScheduledTask, error: unknown): void {
+    const isOutage = isDatabaseUnavailable(error);
+    if (isOutage && task.isDatabaseDown) return;
+    task.isDatabaseDown = isOutage;
+    this.logger.error({ err: error, task: task.name }, 'Sweep task failed');
   }
 }

@@ -1,7 +1,9 @@
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { DatabaseError, Pool, type PoolClient } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import { Settings } from '../common/settings';
+import { CONNECTION_TIMEOUT_MS } from './connect';
+import { isDeadlock } from './database-errors';
 
 export type Executor = NodePgDatabase;
 type CommitCallback = () => Promise<void> | void;
@@ -13,17 +15,10 @@ export interface Transaction {
 }
 
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
-const DEADLOCK_SQLSTATE = '40P01';
 
 function createExecutor(client: Pool | PoolClient): Executor {
   return drizzle({ client, casing: 'snake_case' });
-}
-
-function isDeadlock(error: unknown): boolean {
-  const cause = error instanceof Error ? error.cause : undefined;
-  return cause instanceof DatabaseError && cause.code === DEADLOCK_SQLSTATE;
 }
 
 @Injectable()

@@ -5,6 +5,7 @@ export type Role = (typeof ROLES)[number];
 
 export const LANGUAGES = ['am', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
+export const DEFAULT_LANGUAGE: Language = 'am';
 
 export const USER_STATUSES = ['active', 'suspended', 'deleted'] as const;
 export type UserStatus = (typeof USER_STATUSES)[number];

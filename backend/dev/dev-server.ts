@@ -1,0 +1,43 @@
+import { Logger } from '@nestjs/common';
+import { systemClock } from '../src/common/clock';
+import type { Environment } from '../src/common/environment';
+import { DatabaseService } from '../src/database/database.service';
+import { createServer } from '../src/server';
+import { createDatabase } from './database';
+import { createDevRouter } from './dev-routes';
+import { Inbox } from './inbox';
+import { MovableClock } from './movable-clock';
+import { claimDevDatabase, seedDevOperator } from './seed';
+import { createDevSettings } from './settings';
+
+export interface DevServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** The app's dev entry shows its banners from the socket events, so this only logs. */
+function logNotification(userId: string, kind: string): void {
+  new Logger('Notify').debug({ userId, kind }, 'notify was called');
+}
+
+export async function startDevServer(environment: Environment): Promise<DevServer> {
+  const settings = createDevSettings(environment);
+  await createDatabase(settings.databaseUrl);
+  await claimDevDatabase(settings.databaseUrl);
+
+  const inbox = new Inbox();
+  const clock = new MovableClock(systemClock);
+  const app = await createServer(settings, {
+    clock,
+    mail: inbox,
+    sms: inbox,
+    notify: logNotification,
+  });
+  await seedDevOperator(app.get(DatabaseService).db, clock.now());
+  app.use('/dev', createDevRouter(app, inbox, clock));
+  await app.listen(settings.port, settings.host);
+  const url = await app.getUrl();
+  if (!environment.PUBLIC_URL) Object.assign(settings, { publicUrl: url });
+
+  return { url, stop: () => app.close() };
+}

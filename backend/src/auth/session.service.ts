@@ -1,0 +1,136 @@
+import { addMs, HOUR_MS, MINUTE_MS, SESSION_IDLE_TIMEOUT_MS } from '@adey/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import { and, eq, gt, lte, notExists, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { Clock } from '../common/clock';
+import { Hook } from '../common/hook';
+import { Refusal } from '../common/refusal';
+import { SweeperService } from '../common/sweeper.service';
+import { DatabaseService, type Transaction } from '../database/database.service';
+import { definePreparedQuery } from '../database/prepared-query';
+import { sessions } from '../database/schema/sessions';
+import { users, type UserRow } from '../database/schema/users';
+
+export interface Session {
+  id: string;
+  contact: string;
+  /** Null until the contact signs up. */
+  user: UserRow | null;
+}
+
+const LAST_USE_WRITE_INTERVAL_MS = MINUTE_MS;
+
+const selectSession = definePreparedQuery('select_session', (db) =>
+  db
+    .select({ contact: sessions.contact, lastUsedAt: sessions.lastUsedAt, user: users })
+    .from(sessions)
+    .leftJoin(users, eq(users.authSubject, sessions.contact))
+    .where(eq(sessions.id, sql.placeholder('id'))),
+);
+
+const updateLastUse = definePreparedQuery('update_session_last_use', (db) =>
+  db
+    .update(sessions)
+    .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
+    .where(eq(sessions.id, sql.placeholder('id'))),
+);
+
+export function getBearerToken(authorizationHeader: string | undefined): string | undefined {
+  return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+/** A token is a JWT that holds only a session id. The session's row decides whether it is valid. */
+@Injectable()
+export class SessionService implements OnModuleInit {
+  readonly signOutHook = new Hook<[tx: Transaction, session: Session]>();
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly jwt: JwtService,
+    private readonly sweeper: SweeperService,
+  ) {}
+
+  onModuleInit(): void {
+    this.sweeper.registerTask({
+      name: 'delete-expired-sessions',
+      intervalMs: HOUR_MS,
+      run: () => this.deleteExpiredSessions(),
+    });
+  }
+
+  /** Returns the bearer token of the new session. */
+  async createSession(contact: string): Promise<string> {
+    const id = randomUUID();
+    await this.database.db.insert(sessions).values({ id, contact, lastUsedAt: this.clock.now() });
+    return this.jwt.sign({ sid: id });
+  }
+
+  async authenticateToken(token: string | undefined): Promise<Session> {
+    return this.useSession(this.readSessionId(token));
+  }
+
+  /** Loads a session and extends its life, or refuses when it has ended. */
+  async useSession(id: string): Promise<Session> {
+    const { db } = this.database;
+    const [row] = await selectSession(db).execute({ id });
+    if (!row || row.lastUsedAt <= this.getExpiryCutoff()) {
+      throw new Refusal('unauthenticated', 'The session has ended');
+    }
+    const now = this.clock.now();
+    if (now >= addMs(row.lastUsedAt, LAST_USE_WRITE_INTERVAL_MS)) {
+      await updateLastUse(db).execute({ id, now });
+    }
+    return { id, contact: row.contact, user: row.user };
+  }
+
+  async signOut(session: Session): Promise<void> {
+    await this.database.runTransaction(async (tx) => {
+      await this.signOutHook.callListeners(tx, session);
+      await tx.db.delete(sessions).where(eq(sessions.id, session.id));
+    });
+  }
+
+  async deleteContactSessions(tx: Transaction, contact: string): Promise<void> {
+    await tx.db.delete(sessions).where(eq(sessions.contact, contact));
+  }
+
+  /** Those of `sessionIds` that have ended, or whose account is not active. */
+  async findInactiveSessionIds(sessionIds: string[]): Promise<string[]> {
+    const { db } = this.database;
+    const candidateId = sql<string>`candidate.id`;
+    const activeSession = db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .innerJoin(users, eq(users.authSubject, sessions.contact))
+      .where(
+        and(
+          eq(sessions.id, candidateId),
+          gt(sessions.lastUsedAt, this.getExpiryCutoff()),
+          eq(users.status, 'active'),
+        ),
+      );
+    const rows = await db
+      .select({ id: candidateId })
+      .from(sql`unnest(${sql.param(sessionIds)}::uuid[]) as candidate(id)`)
+      .where(notExists(activeSession));
+    return rows.map((row) => row.id);
+  }
+
+  private readSessionId(token = ''): string {
+    try {
+      return this.jwt.verify<{ sid: string }>(token).sid;
+    } catch {
+      throw new Refusal('unauthenticated', 'The bearer token is missing or invalid');
+    }
+  }
+
+  private getExpiryCutoff(): Date {
+    return addMs(this.clock.now(), -SESSION_IDLE_TIMEOUT_MS);
+  }
+
+  private async deleteExpiredSessions(): Promise<void> {
+    await this.database.db.delete(sessions).where(lte(sessions.lastUsedAt, this.getExpiryCutoff()));
+  }
+}

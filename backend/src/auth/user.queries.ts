@@ -1,0 +1,47 @@
+import { and, eq, isNull, not, or } from 'drizzle-orm';
+import { Refusal } from '../common/refusal';
+import type { Executor, Transaction } from '../database/database.service';
+import { trips } from '../database/schema/trips';
+import { users, type UserRow } from '../database/schema/users';
+
+export function createSuspendedRefusal(): Refusal {
+  return new Refusal('suspended', 'The account is suspended');
+}
+
+export async function findUserByContact(db: Executor, contact: string): Promise<UserRow | null> {
+  const [user] = await db.select().from(users).where(eq(users.authSubject, contact));
+  return user ?? null;
+}
+
+/** Locks an account's row. Refuses with `not_found` when it is unknown or deleted. */
+export async function lockUser(tx: Transaction, userId: string): Promise<UserRow> {
+  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user || user.status === 'deleted') throw new Refusal('not_found', 'No such user');
+  return user;
+}
+
+/** The caller holds the lock on `user`. */
+export async function updateUser(
+  tx: Transaction,
+  user: UserRow,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
+  await tx.db.update(users).set(changes).where(eq(users.id, user.id));
+  return { ...user, ...changes };
+}
+
+/** The trips that a suspended user may still finish. */
+export async function findTripIdsInProgress(db: Executor, userId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(
+      and(
+        eq(trips.status, 'in_progress'),
+        // The conditions on `ended_at` and `claimed` select the partial indexes of open trips.
+        isNull(trips.endedAt),
+        or(eq(trips.passengerId, userId), and(eq(trips.driverId, userId), not(trips.claimed))),
+      ),
+    );
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,2 @@
+/** The first key of each two-key PostgreSQL advisory lock. */
+export const ADVISORY_LOCKS = { migration: 1, runningServer: 2, contact: 3, operators: 4 } as const;

@@ -1,0 +1,122 @@
+import { addMs, DAY_MS, isPhoneContact, SECOND_MS } from '@adey/core';
+import { Injectable, Logger } from '@nestjs/common';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import type { MailMessage } from '../common/adapters';
+import { Clock } from '../common/clock';
+import { SweeperService } from '../common/sweeper.service';
+import { DatabaseService, type Transaction } from '../database/database.service';
+import { outboxMessages, type OutboxRow } from '../database/schema/outbox';
+import { MessageSenderService } from './message-sender.service';
+
+export interface OutboxMessage extends MailMessage {
+  /** The account whose deletion withdraws the message, if it is still unsent. */
+  userId?: string;
+}
+
+type Channel = OutboxRow['channel'];
+
+const BATCH_SIZE = 50;
+/** Longer than a sender's timeout. After a crash, another server retries when the lease ends. */
+export const DELIVERY_LEASE_MS = 20 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const MAX_MESSAGE_AGE_MS = DAY_MS;
+
+/** Durable SMS and mail: stored in the caller's transaction, then delivered at least once. */
+@Injectable()
+export class OutboxService {
+  private readonly logger = new Logger(OutboxService.name);
+  private readonly deliveryTriggers: Record<Channel, () => void>;
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly sender: MessageSenderService,
+    sweeper: SweeperService,
+  ) {
+    // A task for each channel, so that a slow mail server never delays an SMS.
+    const registerChannel = (channel: Channel): (() => void) =>
+      sweeper.registerTask({
+        name: `deliver-${channel}`,
+        intervalMs: SECOND_MS,
+        run: () => this.deliverBatch(channel),
+      });
+    this.deliveryTriggers = { sms: registerChannel('sms'), mail: registerChannel('mail') };
+  }
+
+  /** An SMS is dropped when no gateway is configured. */
+  async enqueueMessage(tx: Transaction, message: OutboxMessage): Promise<void> {
+    const { userId, to, subject, text } = message;
+    if (!this.sender.canSendTo(to)) {
+      this.logger.warn('An SMS was dropped because SMS_GATEWAY_URL is not set');
+      return;
+    }
+    const channel = isPhoneContact(to) ? 'sms' : 'mail';
+    const now = this.clock.now();
+    await tx.db
+      .insert(outboxMessages)
+      .values({
+        userId,
+        channel,
+        recipient: to,
+        subject,
+        text,
+        nextAttemptAt: now,
+        createdAt: now,
+      });
+    tx.afterCommit(this.deliveryTriggers[channel]);
+  }
+
+  async deleteUserMessages(tx: Transaction, userId: string): Promise<void> {
+    await tx.db.delete(outboxMessages).where(eq(outboxMessages.userId, userId));
+  }
+
+  private async deliverBatch(channel: Channel): Promise<void> {
+    const rows = await this.leaseDueMessages(channel);
+    rows.sort((first, second) => first.id - second.id);
+    await Promise.all(rows.map((row) => this.deliverMessage(row)));
+    if (rows.length === BATCH_SIZE) this.deliveryTriggers[channel]();
+  }
+
+  /** New messages come first, so that an SOS never waits behind a backlog of retries. */
+  private leaseDueMessages(channel: Channel): Promise<OutboxRow[]> {
+    const { db } = this.database;
+    const now = this.clock.now();
+    const dueIds = db
+      .select({ id: outboxMessages.id })
+      .from(outboxMessages)
+      .where(and(eq(outboxMessages.channel, channel), lte(outboxMessages.nextAttemptAt, now)))
+      .orderBy(outboxMessages.attemptCount, outboxMessages.id)
+      .limit(BATCH_SIZE)
+      .for('update', { skipLocked: true });
+    return db
+      .update(outboxMessages)
+      .set({
+        attemptCount: sql`${outboxMessages.attemptCount} + 1`,
+        nextAttemptAt: addMs(now, DELIVERY_LEASE_MS),
+      })
+      .where(inArray(outboxMessages.id, dueIds))
+      .returning();
+  }
+
+  private async deliverMessage(row: OutboxRow): Promise<void> {
+    try {
+      await this.sender.sendMessage({ to: row.recipient, subject: row.subject, text: row.text });
+    } catch (error) {
+      const logFields = { err: error, channel: row.channel, attemptCount: row.attemptCount };
+      if (this.clock.now() < addMs(row.createdAt, MAX_MESSAGE_AGE_MS)) {
+        this.logger.warn(logFields, 'Message delivery failed and will be retried');
+        return this.scheduleRetry(row);
+      }
+      this.logger.error(logFields, 'Message delivery failed for a day and was abandoned');
+    }
+    await this.database.db.delete(outboxMessages).where(eq(outboxMessages.id, row.id));
+  }
+
+  private async scheduleRetry({ id, attemptCount }: OutboxRow): Promise<void> {
+    const delayMs = Math.min(2 ** attemptCount * SECOND_MS, MAX_RETRY_DELAY_MS);
+    await this.database.db
+      .update(outboxMessages)
+      .set({ nextAttemptAt: addMs(this.clock.now(), delayMs) })
+      .where(eq(outboxMessages.id, id));
+  }
+}
