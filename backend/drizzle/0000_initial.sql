@@ -1,4 +1,3 @@
-CREATE TYPE "public"."audit_action" AS ENUM('application_approved', 'application_rejected', 'user_suspended', 'user_reinstated', 'operator_granted', 'operator_revoked', 'trip_cancelled', 'trip_returned_to_search', 'trip_ended', 'trip_reviewed', 'fare_corrected', 'fares_changed', 'trips_exported', 'driver_totals_exported', 'place_saved', 'places_imported');--> statement-breakpoint
 CREATE TYPE "public"."incident_kind" AS ENUM('sos', 'long_stop', 'off_route', 'silent_phone', 'unsafe', 'pin_locked', 'report');--> statement-breakpoint
 CREATE TYPE "public"."incident_outcome" AS ENUM('everyone_safe', 'false_alarm', 'emergency_services', 'account_suspended', 'property_returned', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_category" AS ENUM('lost_property', 'behaviour', 'dangerous_driving', 'wrong_person', 'fare', 'other');--> statement-breakpoint
@@ -24,7 +23,7 @@ CREATE TABLE "audit_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"operator_id" uuid NOT NULL,
-	"action" "audit_action" NOT NULL,
+	"action" text NOT NULL,
 	"subject_user_id" uuid,
 	"trip_id" uuid,
 	"reason" text,

@@ -2,25 +2,29 @@ import type { IsoDay, IsoTimestamp } from '../api';
 import type { FareRates } from '../fare';
 import type { PersonReference } from './people-types';
 
-export const AUDIT_ACTIONS = [
-  'application_approved',
-  'application_rejected',
-  'user_suspended',
-  'user_reinstated',
-  'operator_granted',
-  'operator_revoked',
-  'trip_cancelled',
-  'trip_returned_to_search',
-  'trip_ended',
-  'trip_reviewed',
-  'fare_corrected',
-  'fares_changed',
-  'trips_exported',
-  'driver_totals_exported',
-  'place_saved',
-  'places_imported',
-] as const;
-export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+export const AUDIT_CATEGORIES = ['people', 'trips', 'fares', 'data'] as const;
+export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
+
+export const AUDIT_ACTIONS_BY_CATEGORY = {
+  people: [
+    'application_approved',
+    'application_rejected',
+    'user_suspended',
+    'user_reinstated',
+    'operator_granted',
+    'operator_revoked',
+  ],
+  trips: ['trip_cancelled', 'trip_returned_to_search', 'trip_ended', 'trip_reviewed'],
+  fares: ['fare_corrected', 'fares_changed'],
+  data: ['trips_exported', 'driver_totals_exported', 'place_saved', 'places_imported'],
+} as const satisfies Record<AuditCategory, string[]>;
+export type AuditAction = (typeof AUDIT_ACTIONS_BY_CATEGORY)[AuditCategory][number];
+
+export interface AuditFilter {
+  category?: AuditCategory;
+  userId?: string;
+  tripId?: string;
+}
 
 interface ValueChange<Value> {
   before: Value;

@@ -37,12 +37,25 @@ export interface OperatorTripDetail extends OperatorTrip {
   track: TripPoint[];
 }
 
-export interface PastTripFilter {
+interface TripSearch {
   /** A name in either script, a phone number, or a plate or its last characters. */
   q?: string;
+}
+
+export const OPEN_TRIP_GROUPS = ['searching', 'pre_orders'] as const;
+export type OpenTripGroup = (typeof OPEN_TRIP_GROUPS)[number];
+
+export interface OpenTripFilter extends TripSearch {
+  group?: OpenTripGroup;
+}
+
+export interface PastTripFilter extends TripSearch {
   day?: IsoDay;
   userId?: string;
 }
+
+/** Each is the last segment of `POST /operator/trips/:id/…`. */
+export type TripCorrection = 'cancel' | 'return-to-search' | 'end' | 'fare' | 'review';
 
 export interface TripCorrectionRequest extends ReasonRequest {
   /** The `version` that the operator saw. The correction is refused if it has changed. */

@@ -1,10 +1,8 @@
-import { AUDIT_ACTIONS, type AuditDetails } from '@adey/core';
-import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { AuditAction, AuditDetails } from '@adey/core';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns';
 import { trips } from './trips';
 import { users } from './users';
-
-export const auditActionEnum = pgEnum('audit_action', AUDIT_ACTIONS);
 
 export const auditEntries = pgTable(
   'audit_entries',
@@ -14,7 +12,7 @@ export const auditEntries = pgTable(
     operatorId: uuid()
       .notNull()
       .references(() => users.id),
-    action: auditActionEnum().notNull(),
+    action: text().$type<AuditAction>().notNull(),
     subjectUserId: uuid().references(() => users.id),
     tripId: uuid().references(() => trips.id),
     reason: text(),
