@@ -1,4 +1,5 @@
 import { isAppInForeground, onAppForeground } from '../device/appState';
+import { i18n } from '../i18n';
 import { backgroundLocation } from '../location/backgroundLocation';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
@@ -12,8 +13,9 @@ let stopWatching: Unsubscribe | null = null;
 let shouldTaskRun: boolean | undefined;
 
 const applyTaskState = coalesceCalls(async () => {
+  const notification = i18n.t('background.service', { returnObjects: true });
   try {
-    if (shouldTaskRun) await backgroundLocation.start({ title: 'Adey', body: '' });
+    if (shouldTaskRun) await backgroundLocation.start(notification);
     else await backgroundLocation.stop();
   } catch (error) {
     console.warn(`Location task update failed (shouldTaskRun=${shouldTaskRun}).`, error);

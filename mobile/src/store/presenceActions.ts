@@ -3,6 +3,7 @@ import type { DriverPresence } from '@adey/core';
 import { ignoreApiError } from '../api/apiError';
 import { fetchPresence, putPresence } from '../api/driver';
 import { subscribeToServerEvent } from '../api/socket';
+import { localNotifications } from '../device/notifications';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
 import { onResync } from './connectionStore';
 import { locateOwnPosition, watchOwnPosition } from './positionStore';
@@ -13,6 +14,8 @@ export async function goOnline(): Promise<void> {
   const stopWatching = watchOwnPosition();
   try {
     const { lat, lng, heading } = await locateOwnPosition();
+    // Asked now, because Android does not start the location task behind a permission prompt.
+    await localNotifications.requestPermission();
     receivePresence(await putPresence({ online: true, lat, lng, heading }));
   } finally {
     stopWatching();

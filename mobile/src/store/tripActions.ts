@@ -12,6 +12,7 @@ import { ApiError } from '../api/apiError';
 import { invalidateTripQueries } from '../api/queryClient';
 import { getServerNow } from '../api/serverClock';
 import { postClaim, postRating, postStatus, postTrip } from '../api/trips';
+import { localNotifications } from '../device/notifications';
 import { waitForStoreWrites } from './persistStore';
 import { getFreshFix } from './positionStore';
 import { enqueuePoint, enqueueTap, useQueueStore, type QueuedTap } from './queueStore';
@@ -62,6 +63,7 @@ export async function createTrip(request: CreateTripRequest): Promise<Trip> {
   if (isFinalStatus(trip.status)) storeTrip(trip);
   else receiveTrip(trip);
   if (isTripLive(trip)) selectTrip(trip.id);
+  void localNotifications.requestPermission();
   return trip;
 }
 
@@ -84,6 +86,7 @@ export async function rateTrip(tripId: string, rating: RatingRequest): Promise<v
 
 export async function claimPreOrder(tripId: string): Promise<void> {
   receiveTrip(await postClaim(tripId).finally(invalidateTripQueries));
+  void localNotifications.requestPermission();
 }
 
 /** Called as a driver sets off, so that an old summary does not return after the new trip. */

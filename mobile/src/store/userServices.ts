@@ -3,6 +3,7 @@ import type { Role, User } from '@adey/core';
 import { closeSocket, openSocket } from '../api/socket';
 import { loadToken } from '../storage/sessionToken';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
+import { startDriverAlerts, startPassengerAlerts } from './alerts';
 import { onResync } from './connectionStore';
 import { startDriverLocation } from './driverLocation';
 import { startDriverReporting } from './driverReporting';
@@ -11,6 +12,7 @@ import { persistStore } from './persistStore';
 import { startPresenceSync } from './presenceActions';
 import { usePresenceStore } from './presenceStore';
 import { useQueueStore } from './queueStore';
+import { startClaimReminders } from './reminders';
 import { useSessionStore } from './sessionStore';
 import { startTripPositionSync } from './tripPositionStore';
 import { useTripStore } from './tripStore';
@@ -23,13 +25,15 @@ export interface UserServices {
 }
 
 const SERVICES_BY_ROLE: Record<Role, (() => Unsubscribe)[]> = {
-  passenger: [startTripSync, startTripPositionSync],
+  passenger: [startTripSync, startTripPositionSync, startPassengerAlerts],
   driver: [
     startTripSync,
     startPresenceSync,
     startOfferSync,
     startDriverReporting,
     startDriverLocation,
+    startDriverAlerts,
+    startClaimReminders,
   ],
   operator: [],
 };

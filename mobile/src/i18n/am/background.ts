@@ -1,3 +1,19 @@
 import type { background as english } from '../en/background';
 
-export const background: typeof english = {};
+export const background: typeof english = {
+  channels: { offers: 'የጉዞ ጥያቄዎች', trips: 'የጉዞ መረጃ' },
+  service: {
+    title: 'አደይ እየሠራ ነው',
+    body: 'መስመር ላይ ወይም ጉዞ ላይ ሲሆኑ ያሉበት ቦታ ይላካል።',
+  },
+  offer: 'አዲስ የጉዞ ጥያቄ',
+  arrived: { title: 'ሹፌርዎ ደርሰዋል', body: 'ሰሌዳውን ያረጋግጡ፦ {{plate}}' },
+  noDriver: { title: 'ሹፌር አልተገኘም', body: 'እንደገና ለመሞከር አደይን ይክፈቱ።' },
+  cancelled: { title: 'ጉዞው ተሰርዟል', body: 'ዝርዝሩን ለማየት አደይን ይክፈቱ።' },
+  released: { title: 'ይህ ጉዞ ከእንግዲህ የእርስዎ አይደለም', body: 'ወደ መነሻው አይሂዱ።' },
+  reminder: {
+    setOff: 'የቀጠሮ ጉዞዎ አንድ ሰዓት ቀርቶታል',
+    lastCall: 'የቀጠሮ ጉዞዎን እንዳያጡ በ10 ደቂቃ ውስጥ ያረጋግጡ',
+    body: 'መነሻ ሰዓት፦ {{time}}። ሲነሱ «እየመጣሁ ነው» የሚለውን ይጫኑ።',
+  },
+};

@@ -1,0 +1,22 @@
+export const VIBRATION_PATTERN_MS = [0, 600, 300, 600, 1500];
+
+export type NotificationChannel = 'offers' | 'trips';
+
+export interface LocalNotification {
+  /** A later notification with the same id replaces this one. */
+  id: string;
+  channel: NotificationChannel;
+  title: string;
+  body: string;
+  /** A delay, unlike a date, is right on a phone whose clock is wrong. */
+  delayMs?: number;
+}
+
+export interface LocalNotifications {
+  isSupported: boolean;
+  /** Prompts only if the user has never answered. */
+  requestPermission: () => Promise<void>;
+  show: (notification: LocalNotification) => Promise<void>;
+  dismiss: (id: string) => Promise<void>;
+  cancelScheduled: () => Promise<void>;
+}

@@ -1,0 +1,10 @@
+import type { LocalNotifications } from './notificationTypes';
+
+/** The web app raises no system notifications. An open tab rings, also while it is hidden. */
+export const localNotifications: LocalNotifications = {
+  isSupported: false,
+  requestPermission: () => Promise.resolve(),
+  show: () => Promise.resolve(),
+  dismiss: () => Promise.resolve(),
+  cancelScheduled: () => Promise.resolve(),
+};
