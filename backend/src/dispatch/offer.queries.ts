@@ -1,0 +1,85 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Executor, Transaction } from '../database/database.service';
+import { createPlaceholders } from '../database/placeholders';
+import { definePreparedQuery } from '../database/prepared-query';
+import { tripOffers, type OfferRow } from '../database/schema/offers';
+
+export type ClosedResponse = Exclude<OfferRow['response'], 'pending'>;
+
+// A literal, not a parameter, so that prepared plans can use the partial indexes.
+export const IS_PENDING_OFFER = sql`${tripOffers.response} = 'pending'`;
+
+const IS_REQUESTED_OFFER = eq(tripOffers.id, sql.placeholder('id'));
+const IS_DRIVER_OFFER = eq(tripOffers.driverId, sql.placeholder('driverId'));
+const IS_TRIP_OFFER = eq(tripOffers.tripId, sql.placeholder('tripId'));
+
+const insertOfferQuery = definePreparedQuery('insert_offer', (db) =>
+  db
+    .insert(tripOffers)
+    .values(createPlaceholders(['tripId', 'driverId', 'pickupKm', 'sentAt', 'expiresAt']))
+    .onConflictDoNothing()
+    .returning(),
+);
+
+const findOwnOfferQuery = definePreparedQuery('find_own_offer', (db) =>
+  db.select().from(tripOffers).where(and(IS_REQUESTED_OFFER, IS_DRIVER_OFFER)),
+);
+
+const findDriverOfferQuery = definePreparedQuery('find_pending_driver_offer', (db) =>
+  db.select().from(tripOffers).where(and(IS_PENDING_OFFER, IS_DRIVER_OFFER)),
+);
+
+const findTripOfferQuery = definePreparedQuery('find_pending_trip_offer', (db) =>
+  db.select().from(tripOffers).where(and(IS_PENDING_OFFER, IS_TRIP_OFFER)),
+);
+
+const setResponseQuery = definePreparedQuery('set_offer_response', (db) =>
+  db
+    .update(tripOffers)
+    .set(createPlaceholders(['response']))
+    .where(and(IS_REQUESTED_OFFER, IS_PENDING_OFFER)),
+);
+
+/** Returns undefined when the driver or the trip already has a pending offer. */
+export async function insertOffer(
+  tx: Transaction,
+  values: Omit<OfferRow, 'id' | 'response'>,
+): Promise<OfferRow | undefined> {
+  const [offer] = await insertOfferQuery(tx.db).execute(values);
+  return offer;
+}
+
+export async function findOwnOffer(
+  db: Executor,
+  id: string,
+  driverId: string,
+): Promise<OfferRow | undefined> {
+  const [offer] = await findOwnOfferQuery(db).execute({ id, driverId });
+  return offer;
+}
+
+export async function findPendingDriverOffer(
+  db: Executor,
+  driverId: string,
+): Promise<OfferRow | undefined> {
+  const [offer] = await findDriverOfferQuery(db).execute({ driverId });
+  return offer;
+}
+
+export async function findPendingTripOffer(
+  db: Executor,
+  tripId: string,
+): Promise<OfferRow | undefined> {
+  const [offer] = await findTripOfferQuery(db).execute({ tripId });
+  return offer;
+}
+
+/** Returns false when the offer was no longer pending. */
+export async function setOfferResponse(
+  tx: Transaction,
+  id: string,
+  response: ClosedResponse,
+): Promise<boolean> {
+  const { rowCount } = await setResponseQuery(tx.db).execute({ id, response });
+  return rowCount === 1;
+}

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { FaresService } from './fares.service';
+
+@Module({ providers: [FaresService], exports: [FaresService] })
+export class FaresModule {}

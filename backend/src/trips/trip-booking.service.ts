@@ -1,0 +1,134 @@
+import {
+  addMs,
+  estimateTrip,
+  getPreOrderWindowError,
+  SEARCH_TIMEOUT_MS,
+  UNCLAIMED_NOTICE_LEAD_MS,
+  type FareRates,
+  type Trip,
+} from '@adey/core';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { Hook } from '../common/hook';
+import { Refusal } from '../common/refusal';
+import { DatabaseService, type Transaction } from '../database/database.service';
+import { createPlaceholders } from '../database/placeholders';
+import { definePreparedQuery } from '../database/prepared-query';
+import { trips, type TripRow } from '../database/schema/trips';
+import type { UserRow } from '../database/schema/users';
+import { FaresService } from '../fares/fares.service';
+import { PlacesService } from '../places/places.service';
+import { generatePin } from './boarding-pin.service';
+import { assertWithinBookingLimits } from './booking-limits';
+import { assertInsideServiceArea } from './quotes.service';
+import type { TripDetails } from './trip-details';
+import { recordTransition } from './trip-history';
+import { TripPublisherService } from './trip-publisher.service';
+import { loadTripView } from './trip-view-loader';
+import { getOwnTrip, lockUserStatus } from './trip.queries';
+import { toTripView } from './trip.view';
+import type { CreateTripDto } from './trips.dto';
+
+const NEW_TRIP_COLUMNS = [
+  'id',
+  'status',
+  'statusChangedAt',
+  'passengerId',
+  'riderName',
+  'riderPhone',
+  'pickup',
+  'destination',
+  'note',
+  'scheduledFor',
+  'unclaimedNoticeDueAt',
+  'searchExpiresAt',
+  'pin',
+  'fareRates',
+  'estFare',
+  'estKm',
+  'estMin',
+  'createdAt',
+] as const;
+type NewTrip = Pick<TripRow, (typeof NEW_TRIP_COLUMNS)[number]>;
+
+const insertTripQuery = definePreparedQuery('insert_trip', (db) =>
+  db
+    .insert(trips)
+    .values(createPlaceholders(NEW_TRIP_COLUMNS))
+    .onConflictDoNothing({ target: trips.id })
+    .returning(),
+);
+
+/** The lock orders a booking against her other bookings, her suspension and her deletion. */
+async function lockActiveBooker(tx: Transaction, userId: string): Promise<void> {
+  const status = await lockUserStatus(tx, userId);
+  if (status === 'suspended') throw new Refusal('suspended', `User ${userId} is suspended`);
+  if (status !== 'active') throw new Refusal('unauthenticated', `User ${userId} is deleted`);
+}
+
+function assertWithinPreOrderWindow({ scheduledFor, createdAt }: TripRow): void {
+  const code = scheduledFor && getPreOrderWindowError(scheduledFor, createdAt);
+  if (code)
+    throw new Refusal(code, 'scheduledFor must be from 30 minutes to 7 days ahead', {
+      scheduledFor: code,
+    });
+}
+
+@Injectable()
+export class TripBookingService {
+  /** Called in the transaction that creates a trip, and not for a repeated request. */
+  readonly bookingHook = new Hook<[Transaction, TripDetails]>();
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly fares: FaresService,
+    private readonly places: PlacesService,
+    private readonly publisher: TripPublisherService,
+  ) {}
+
+  /** `booker` is the passenger, or an operator who books for a caller. */
+  async createTrip(booker: UserRow, request: CreateTripDto): Promise<Trip> {
+    assertInsideServiceArea(request);
+    return this.database.runTransaction(async (tx) => {
+      await lockActiveBooker(tx, booker.id);
+      const newTrip = this.buildTrip(booker.id, request, await this.fares.getFareRates(tx.db));
+      // The insert comes before the checks, so that a repeated request is never refused by them.
+      const [trip] = await insertTripQuery(tx.db).execute(newTrip);
+      if (!trip)
+        return loadTripView(tx.db, await getOwnTrip(tx.db, request.id, booker.id), booker.id);
+
+      assertWithinPreOrderWindow(trip);
+      if (booker.role === 'passenger') await assertWithinBookingLimits(tx, trip);
+      await recordTransition(tx, trip, { actor: booker.role, actorId: booker.id });
+      const details = await this.publisher.publishTrip(tx, trip);
+      await this.bookingHook.callListeners(tx, details);
+      return toTripView(details, booker.id);
+    });
+  }
+
+  private buildTrip(passengerId: string, request: CreateTripDto, fareRates: FareRates): NewTrip {
+    const now = this.clock.now();
+    const scheduledFor = request.scheduledFor ?? null;
+    const noticeDueAt = scheduledFor && addMs(scheduledFor, -UNCLAIMED_NOTICE_LEAD_MS);
+    return {
+      id: request.id,
+      status: scheduledFor ? 'scheduled' : 'searching',
+      statusChangedAt: now,
+      passengerId,
+      riderName: request.rider?.name ?? null,
+      riderPhone: request.rider?.phone ?? null,
+      pickup: this.places.localizeStop(request.pickup),
+      destination: this.places.localizeStop(request.destination),
+      note: request.note ?? null,
+      scheduledFor,
+      // A passenger who books within the last hour already knows that nobody has claimed it.
+      unclaimedNoticeDueAt: noticeDueAt && noticeDueAt > now ? noticeDueAt : null,
+      searchExpiresAt: scheduledFor ? null : addMs(now, SEARCH_TIMEOUT_MS),
+      pin: request.withPin ? generatePin() : null,
+      fareRates,
+      ...estimateTrip(fareRates, request.pickup, request.destination),
+      createdAt: now,
+    };
+  }
+}

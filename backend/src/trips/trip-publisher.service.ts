@@ -1,0 +1,31 @@
+import type { ReleasedTrip, Trip } from '@adey/core';
+import { Injectable } from '@nestjs/common';
+import type { Transaction } from '../database/database.service';
+import type { TripRow } from '../database/schema/trips';
+import { RealtimeService } from '../realtime/realtime.service';
+import { loadTripDetails, type TripDetails } from './trip-details';
+import { toReleasedTripView, toTripView } from './trip.view';
+
+@Injectable()
+export class TripPublisherService {
+  constructor(private readonly realtime: RealtimeService) {}
+
+  /** Sends each party her view of the trip after the commit. The caller has raised `version`. */
+  async publishTrip(tx: Transaction, trip: TripRow): Promise<TripDetails> {
+    const details = await loadTripDetails(tx.db, trip);
+    tx.afterCommit(() => {
+      this.sendTrip(trip.passengerId, toTripView(details, trip.passengerId));
+      if (trip.driverId) this.sendTrip(trip.driverId, toTripView(details, trip.driverId));
+    });
+    return details;
+  }
+
+  publishRelease(tx: Transaction, trip: TripRow, formerDriverId: string): void {
+    tx.afterCommit(() => this.sendTrip(formerDriverId, toReleasedTripView(trip)));
+  }
+
+  private sendTrip(userId: string, view: Trip | ReleasedTrip): void {
+    this.realtime.emitToUser(userId, 'trip', view);
+    this.realtime.notifyUser(userId, 'trip', view);
+  }
+}

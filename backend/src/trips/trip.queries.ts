@@ -1,0 +1,92 @@
+import { isTripLive, type UserStatus } from '@adey/core';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { Refusal } from '../common/refusal';
+import type { Executor, Transaction } from '../database/database.service';
+import { definePreparedQuery } from '../database/prepared-query';
+import { IS_LIVE_WITH_DRIVER, trips, type TripRow } from '../database/schema/trips';
+import { users } from '../database/schema/users';
+
+const IS_REQUESTED_TRIP = eq(trips.id, sql.placeholder('id'));
+
+const findTripQuery = definePreparedQuery('find_trip', (db) =>
+  db.select().from(trips).where(IS_REQUESTED_TRIP),
+);
+
+const lockTripQuery = definePreparedQuery('lock_trip', (db) =>
+  db.select().from(trips).where(IS_REQUESTED_TRIP).for('no key update'),
+);
+
+const tryLockTripQuery = definePreparedQuery('try_lock_trip', (db) =>
+  db.select().from(trips).where(IS_REQUESTED_TRIP).for('no key update', { skipLocked: true }),
+);
+
+const lockUserStatusQuery = definePreparedQuery('lock_user_status', (db) =>
+  db
+    .select({ status: users.status })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
+
+export async function lockUserStatus(
+  tx: Transaction,
+  userId: string,
+): Promise<UserStatus | undefined> {
+  const [user] = await lockUserStatusQuery(tx.db).execute({ userId });
+  return user?.status;
+}
+
+/** Someone else's trip gets the same refusal as an unknown one. */
+export function createTripNotFound(id: string): Refusal {
+  return new Refusal('not_found', `Trip ${id} was not found`);
+}
+
+export function isTripParty(
+  trip: Pick<TripRow, 'passengerId' | 'driverId'>,
+  userId: string,
+): boolean {
+  return trip.passengerId === userId || trip.driverId === userId;
+}
+
+export async function findTrip(db: Executor, id: string): Promise<TripRow | undefined> {
+  const [trip] = await findTripQuery(db).execute({ id });
+  return trip;
+}
+
+/** Throws `not_found` unless the user is the trip's passenger or current driver. */
+export async function getOwnTrip(db: Executor, id: string, userId: string): Promise<TripRow> {
+  const trip = await findTrip(db, id);
+  if (!trip || !isTripParty(trip, userId)) throw createTripNotFound(id);
+  return trip;
+}
+
+/** Throws `not_found` for an unknown trip. */
+export async function lockTrip(tx: Transaction, id: string): Promise<TripRow> {
+  const [trip] = await lockTripQuery(tx.db).execute({ id });
+  if (!trip) throw createTripNotFound(id);
+  return trip;
+}
+
+/** For sweeps: returns undefined while another transaction holds the trip. */
+export async function tryLockTrip(tx: Transaction, id: string): Promise<TripRow | undefined> {
+  const [trip] = await tryLockTripQuery(tx.db).execute({ id });
+  return trip;
+}
+
+/** Selects a user's trips that have not ended. Each branch matches one partial index. */
+export function buildOpenTripsFilter(userId: string): SQL | undefined {
+  return or(
+    and(eq(trips.passengerId, userId), isNull(trips.endedAt)),
+    and(eq(trips.driverId, userId), IS_LIVE_WITH_DRIVER),
+    and(eq(trips.driverId, userId), sql`${trips.claimed}`),
+  );
+}
+
+export function lockOpenTrips(tx: Transaction, userId: string): Promise<TripRow[]> {
+  return tx.db.select().from(trips).where(buildOpenTripsFilter(userId)).for('no key update');
+}
+
+export async function listLiveTrips(db: Executor, userId: string): Promise<TripRow[]> {
+  const openTrips = await db.select().from(trips).where(buildOpenTripsFilter(userId));
+  return openTrips.filter(isTripLive);
+}
