@@ -17,10 +17,15 @@ const adjustmentEmitter = createEmitter();
 /** Server time minus device time. */
 let offsetMs = 0;
 /** Device time minus monotonic time at the previous reading. */
-let monotonicOriginMs = Date.now() - performance.now();
+let monotonicOriginMs = getMonotonicOriginMs();
+let hasSynced = false;
 let isLongSleepPossible = false;
 
 export const onClockAdjusted = adjustmentEmitter.subscribe;
+
+function getMonotonicOriginMs(): number {
+  return Date.now() - performance.now();
+}
 
 function setOffset(newOffsetMs: number): void {
   offsetMs = Math.round(newOffsetMs);
@@ -28,7 +33,7 @@ function setOffset(newOffsetMs: number): void {
 }
 
 function compensateForDeviceClockChange(): void {
-  const originMs = Date.now() - performance.now();
+  const originMs = getMonotonicOriginMs();
   const jumpMs = originMs - monotonicOriginMs;
   monotonicOriginMs = originMs;
   const isClockChange = jumpMs < -SECOND_MS || (jumpMs > MAX_SLEEP_MS && !isLongSleepPossible);
@@ -55,6 +60,7 @@ export function setLongSleepPossible(isPossible: boolean): void {
  * that already agrees with the sample is kept, so a slow response cannot make the clock worse.
  */
 export function syncServerClock(serverMs: number, roundTripMs: number): void {
+  hasSynced = true;
   const errorMs = serverMs + roundTripMs / 2 - getServerNowMs();
   if (Math.abs(errorMs) > roundTripMs / 2 + TOLERANCE_MS) {
     setOffset(offsetMs + errorMs);
@@ -63,6 +69,8 @@ export function syncServerClock(serverMs: number, roundTripMs: number): void {
 }
 
 export async function restoreServerClock(): Promise<void> {
-  offsetMs = (await offsetStorage.read()) ?? 0;
-  monotonicOriginMs = Date.now() - performance.now();
+  hasSynced = false;
+  monotonicOriginMs = getMonotonicOriginMs();
+  const storedOffsetMs = await offsetStorage.read();
+  if (!hasSynced) offsetMs = storedOffsetMs ?? 0;
 }

@@ -14,7 +14,6 @@ export interface LocalNotification {
 
 export interface LocalNotifications {
   isSupported: boolean;
-  /** Prompts only if the user has never answered. */
   requestPermission: () => Promise<void>;
   show: (notification: LocalNotification) => Promise<void>;
   dismiss: (id: string) => Promise<void>;

@@ -53,8 +53,8 @@ export const localNotifications: LocalNotifications = {
   requestPermission: async () => {
     // Android shows the prompt only once a channel exists.
     await createChannel('trips');
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
   show: async (notification) => {
     const { id, channel, title, body } = notification;
