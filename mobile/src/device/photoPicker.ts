@@ -1,8 +1,13 @@
 import * as ImagePicker from 'expo-image-picker';
 import type { UploadFile } from '../api/multipart';
 
-// A quality below 1 makes iOS deliver JPEG instead of HEIC, and shortens the upload.
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 0.6 };
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.6,
+  // Makes iOS deliver JPEG instead of HEIC, which the server cannot decode.
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 function toUploadFile(result: ImagePicker.ImagePickerResult): UploadFile | null {
   const asset = result.assets?.[0];

@@ -2,10 +2,10 @@
 import 'intl-pluralrules';
 
 import { LANGUAGES, type Language } from '@adey/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { createJsonStorage } from '../storage/jsonStorage';
 import { resources } from './resources';
 
 declare module 'i18next' {
@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-const LANGUAGE_STORAGE_KEY = 'language';
+const languageStorage = createJsonStorage<Language>('language');
 
 /** Each language's name in its own script, the same in every translation. */
 export const LANGUAGE_NAMES: Record<Language, string> = { am: 'አማርኛ', en: 'English' };
@@ -46,11 +46,11 @@ export function useLanguage(): Language {
 
 export async function setLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
-  await AsyncStorage.setItem(LANGUAGE_STORAGE_KEY, language);
+  await languageStorage.write(language);
 }
 
 /** Applies the language that was last chosen on this device, if any. */
 export async function restoreLanguage(): Promise<void> {
-  const storedLanguage = parseLanguage(await AsyncStorage.getItem(LANGUAGE_STORAGE_KEY));
+  const storedLanguage = await languageStorage.read();
   if (storedLanguage) await i18n.changeLanguage(storedLanguage);
 }

@@ -1,5 +1,8 @@
+// The icon script and the app config read these brand colours too, so they are kept in JSON.
+import daisy from './daisy.json';
+
 export const colors = {
-  background: '#09090B',
+  background: daisy.backgroundColor,
   sheet: '#121212',
   card: '#18181B',
   border: '#27272A',
@@ -16,8 +19,8 @@ export const colors = {
   textInverse: '#09090B',
   white: '#FFFFFF',
 
-  brand: '#FBBF24',
-  brandDark: '#B45309',
+  brand: daisy.petalColor,
+  brandDark: daisy.centreColor,
   pickup: '#3B82F6',
   destination: '#EF4444',
   online: '#10B981',

@@ -21,6 +21,8 @@ export const common: typeof english = {
   km: '{{value}} ኪ.ሜ',
   minutes: '{{value}} ደቂቃ',
   loadFailed: 'መጫን አልተቻለም',
+  connection: { offline: 'ግንኙነት የለም። እንደገና እየሞከርን ነው።' },
+  crash: { title: 'ችግር ተፈጥሯል', message: 'መለያዎና ጉዞዎችዎ አልጠፉም። ገጹን እንደገና ይክፈቱ።' },
   roles: { passenger: 'ተሳፋሪ', driver: 'ሹፌር', operator: 'ኦፕሬተር' },
   rating: {
     new: 'አዲስ',

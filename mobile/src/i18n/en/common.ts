@@ -19,6 +19,11 @@ export const common = {
   km: '{{value}} km',
   minutes: '{{value}} min',
   loadFailed: 'This did not load',
+  connection: { offline: 'No connection. We keep trying.' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your account and trips are safe. Open the screen again.',
+  },
   roles: { passenger: 'Passenger', driver: 'Driver', operator: 'Operator' },
   rating: {
     new: 'New',

@@ -1,0 +1,1 @@
+module.exports = require('../config/create-metro-config')(__dirname);

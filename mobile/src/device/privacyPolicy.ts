@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+import { getLanguage } from '../i18n';
+import { getServices } from '../services';
+
+export async function openPrivacyPolicy(): Promise<void> {
+  await Linking.openURL(`${getServices().apiUrl}/privacy?lang=${getLanguage()}`);
+}

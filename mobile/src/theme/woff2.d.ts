@@ -1,0 +1,4 @@
+declare module '*.woff2' {
+  const assetUri: string;
+  export default assetUri;
+}
