@@ -25,15 +25,24 @@ export function invalidateTripQueries(): void {
   void queryClient.invalidateQueries({ queryKey: ['trips'] });
 }
 
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
+function hasTooManyPages(data: unknown): data is InfiniteData<unknown> {
+  const pages = (data as Partial<InfiniteData<unknown>> | undefined)?.pages ?? [];
+  return pages.length > CACHED_PAGE_COUNT;
 }
 
 /** Keeps the first pages of a paged list, which bounds its size in storage and its next refetch. */
 export function truncatePages(data: unknown): unknown {
-  if (!isPagedData(data)) return data;
+  if (!hasTooManyPages(data)) return data;
   return {
     pages: data.pages.slice(0, CACHED_PAGE_COUNT),
     pageParams: data.pageParams.slice(0, CACHED_PAGE_COUNT),
   };
 }
+
+// A refetch requests every cached page in turn, which is slow after a long scroll.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const isUnused = type === 'observerRemoved' && query.getObserversCount() === 0;
+  if (isUnused && hasTooManyPages(query.state.data)) {
+    queryClient.setQueryData(query.queryKey, truncatePages);
+  }
+});

@@ -5,7 +5,7 @@ import {
   useQueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { ApiError } from '../api/apiError';
 import { truncatePages } from '../api/queryClient';
@@ -55,11 +55,6 @@ export function usePagedQuery<Item>({
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
-  // A refetch requests every cached page in turn, which is slow after a long scroll.
-  const truncateCache = (): void => void queryClient.setQueryData(queryKey, truncatePages);
-  const handleUnmount = useEffectEvent(truncateCache);
-  useEffect(() => () => handleUnmount(), []);
-
   return {
     items,
     isLoading: enabled && query.isPending,
@@ -72,7 +67,7 @@ export function usePagedQuery<Item>({
     },
     refresh: () => {
       setIsRefreshing(true);
-      truncateCache();
+      queryClient.setQueryData(queryKey, truncatePages);
       void query.refetch().finally(() => setIsRefreshing(false));
     },
   };
