@@ -48,6 +48,17 @@ CREATE TABLE "fare_config" (
 	CONSTRAINT "fare_config_single_row" CHECK (singleton)
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "incident_notes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"incident_id" uuid NOT NULL,
@@ -289,6 +300,7 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_trip_id_trips_id_fk" F
 ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_pairs" ADD CONSTRAINT "blocked_pairs_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fare_config" ADD CONSTRAINT "fare_config_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_notes" ADD CONSTRAINT "incident_notes_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_offers" ADD CONSTRAINT "trip_offers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,6 +323,7 @@ CREATE INDEX "audit_entries_by_time" ON "audit_entries" USING btree ("at");--> s
 CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("action","at");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_subject_user" ON "audit_entries" USING btree ("subject_user_id","at");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_trip" ON "audit_entries" USING btree ("trip_id","at");--> statement-breakpoint
+CREATE INDEX "favourites_by_owner" ON "favourites" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "incident_notes_by_incident" ON "incident_notes" USING btree ("incident_id");--> statement-breakpoint
 CREATE INDEX "incidents_open_by_reporter" ON "incidents" USING btree ("reporter_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "incidents_closed_by_time" ON "incidents" USING btree ("closed_at","id") WHERE closed_at is not null;--> statement-breakpoint
