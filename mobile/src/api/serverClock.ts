@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@adey/core';
 import { createJsonStorage } from '../storage/jsonStorage';
 import { createEmitter } from '../utils/emitter';
 
-const TOLERANCE_MS = SECOND_MS / 4;
+const MAX_LAG_MS = SECOND_MS / 4;
 /**
  * The monotonic clock stops in deep sleep, which looks like the device clock moving forward. The
  * location task wakes the phone well within this time, so a larger jump is a changed clock.
@@ -58,12 +58,13 @@ export function setLongSleepPossible(isPossible: boolean): void {
 /**
  * The server read `serverMs` during a round trip of `roundTripMs` that has just ended. An estimate
  * that already agrees with the sample is kept, so a slow response cannot make the clock worse.
+ * The estimate errs on the early side, because the server clamps a time that is in its future.
  */
 export function syncServerClock(serverMs: number, roundTripMs: number): void {
   hasSynced = true;
-  const errorMs = serverMs + roundTripMs / 2 - getServerNowMs();
-  if (Math.abs(errorMs) > roundTripMs / 2 + TOLERANCE_MS) {
-    setOffset(offsetMs + errorMs);
+  const lagMs = serverMs - getServerNowMs();
+  if (lagMs > MAX_LAG_MS || lagMs < -roundTripMs) {
+    setOffset(offsetMs + lagMs);
     adjustmentEmitter.emit();
   }
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { ApiError } from '../api/apiError';
 import { getServerNowMs } from '../api/serverClock';
 import { onAppForeground } from '../device/appState';
-import type { Fix, LocationPermission, TimedFix } from '../location/locationSource';
+import type { BatchedFix, Fix, LocationPermission, TimedFix } from '../location/locationSource';
 import { getServices } from '../services';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
 import { resetStore } from './resetStore';
@@ -28,8 +28,18 @@ export const usePositionStore = create<PositionState>(() => ({
 let subscriberCount = 0;
 let stopWatcher: Unsubscribe | null = null;
 
-export function receiveFix(fix: TimedFix): void {
+function receiveFix(fix: TimedFix): void {
   usePositionStore.setState({ fix, hasSignal: true });
+}
+
+export function receiveFixBatch(oldestFirst: BatchedFix[]): void {
+  const nowMs = getServerNowMs();
+  const watchedUntilMs = usePositionStore.getState().fix?.atMs ?? 0;
+  for (const { ageMs, ...fix } of oldestFirst) {
+    // The watcher may have delivered the older fixes of the batch already.
+    const atMs = nowMs - ageMs;
+    if (ageMs === 0 || atMs > watchedUntilMs) receiveFix({ ...fix, atMs });
+  }
 }
 
 /** The last known position, however old. */

@@ -1,5 +1,5 @@
 import { queryClient } from '../api/queryClient';
-import { getServerNowMs, restoreServerClock, setLongSleepPossible } from '../api/serverClock';
+import { restoreServerClock, setLongSleepPossible } from '../api/serverClock';
 import { isAppInForeground, onAppStateChange } from '../device/appState';
 import { backgroundLocation } from '../location/backgroundLocation';
 import type { BatchedFix } from '../location/locationSource';
@@ -9,7 +9,7 @@ import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
 import { onResync, startConnectionMonitor } from './connectionStore';
 import { isDriverOnDuty, sendDueReports } from './driverReporting';
 import { waitForStoreWrites } from './persistStore';
-import { receiveFix, startPermissionMonitor } from './positionStore';
+import { receiveFixBatch, startPermissionMonitor } from './positionStore';
 import { startSessionMonitor } from './sessionMonitor';
 import { restoreSession, unloadSession, useSessionStore } from './sessionStore';
 import { connectUserSocket, startUserServices, type UserServices } from './userServices';
@@ -18,8 +18,7 @@ async function handleBackgroundFixes(fixes: BatchedFix[]): Promise<void> {
   // The system keeps a task registered across restarts, also after the session has ended.
   if (!isDriverOnDuty()) return backgroundLocation.stop();
 
-  const nowMs = getServerNowMs();
-  for (const { ageMs, ...fix } of fixes) receiveFix({ ...fix, atMs: nowMs - ageMs });
+  receiveFixBatch(fixes);
   await connectUserSocket();
   await sendDueReports();
   await waitForStoreWrites();
