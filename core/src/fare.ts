@@ -10,8 +10,8 @@ export interface FareRates {
 }
 
 export interface FareConfig extends FareRates {
-  updatedAt: IsoTimestamp;
-  /** Null until an operator edits the default rates. */
+  /** Null, like `updatedBy`, until an operator edits the default rates. */
+  updatedAt: IsoTimestamp | null;
   updatedBy: string | null;
 }
 

@@ -1,5 +1,5 @@
 import { DEFAULT_FARE_RATES, type FareConfig, type FareRates } from '@adey/core';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { DatabaseService, type Executor, type Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
@@ -14,22 +14,15 @@ function pickRates({ base, perKm, perMin, minimum }: FareRates): FareRates {
 }
 
 @Injectable()
-export class FaresService implements OnModuleInit {
+export class FaresService {
   constructor(
     private readonly database: DatabaseService,
     private readonly clock: Clock,
   ) {}
 
-  async onModuleInit(): Promise<void> {
-    await this.database.db
-      .insert(fareConfig)
-      .values({ ...DEFAULT_FARE_RATES, updatedAt: this.clock.now() })
-      .onConflictDoNothing();
-  }
-
   async getFareConfig(db: Executor = this.database.db): Promise<FareConfig> {
     const [row] = await getFareConfigQuery(db).execute();
-    if (!row) throw new Error('The fare_config table has no row');
+    if (!row) return { ...DEFAULT_FARE_RATES, updatedAt: null, updatedBy: null };
     return { ...pickRates(row), updatedAt: row.updatedAt.toISOString(), updatedBy: row.updatedBy };
   }
 
@@ -42,9 +35,11 @@ export class FaresService implements OnModuleInit {
     rates: FareRates,
     operatorId: string,
   ): Promise<FareConfig> {
+    const values = { ...pickRates(rates), updatedAt: this.clock.now(), updatedBy: operatorId };
     await tx.db
-      .update(fareConfig)
-      .set({ ...pickRates(rates), updatedAt: this.clock.now(), updatedBy: operatorId });
+      .insert(fareConfig)
+      .values(values)
+      .onConflictDoUpdate({ target: fareConfig.singleton, set: values });
     return this.getFareConfig(tx.db);
   }
 }
