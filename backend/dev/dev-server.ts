@@ -9,6 +9,7 @@ import { Inbox } from './inbox';
 import { MovableClock } from './movable-clock';
 import { claimDevDatabase, seedDevOperator } from './seed';
 import { createDevSettings } from './settings';
+import { createTileRouter } from './tiles';
 
 export interface DevServer {
   url: string;
@@ -35,6 +36,7 @@ export async function startDevServer(environment: Environment): Promise<DevServe
   });
   await seedDevOperator(app.get(DatabaseService).db, clock.now());
   app.use('/dev', createDevRouter(app, inbox, clock));
+  app.use('/dev/tiles', createTileRouter());
   await app.listen(settings.port, settings.host);
   const url = await app.getUrl();
   if (!environment.PUBLIC_URL) Object.assign(settings, { publicUrl: url });

@@ -270,6 +270,7 @@ CREATE TABLE "driver_profiles" (
 	"licence_expiry" date NOT NULL,
 	"licence_photo_id" uuid NOT NULL,
 	"plate" text NOT NULL,
+	"plate_key" text GENERATED ALWAYS AS (translate(upper(plate), 'አኦሮ -–—._/·፡።', 'AOR')) STORED,
 	"car_make" text NOT NULL,
 	"car_model" text NOT NULL,
 	"car_colour" text NOT NULL,
@@ -284,6 +285,7 @@ CREATE TABLE "users" (
 	"auth_subject" text,
 	"role" "role" NOT NULL,
 	"name" text NOT NULL,
+	"name_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(translate(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(lower(name), 't[sz]', 's', 'g'), '([cst])h', '\1', 'g'), 'gn', 'n', 'g'), 'ph', 'f', 'g'), '[ሀሐኀአዐባቧቫቯቻቿጫጯዳዷኣኧዓ዗ፋፏጋጏሃሇሓሗኃኇኻ኿ጃጇዣዧቃቇካኯላሏማሟናኗኛኟጳጷፓፗራሯሣሧሳሷሻሿጻጿፃፇታቷጣጧዋዏያዯዛዟ]', '\&a', 'g'), '[ቡቦቩቮቹቾጩጮዱዶኡኦዑዖፉፎጉጎሁሆሑሖኁኆኹኾጁጆዡዦቁቆኩኮሉሎሙሞኑኖኙኞጱጶፑፖሩሮሡሦሱሶሹሾጹጾፁፆቱቶጡጦዉዎዩዮዙዞ]', '\&o', 'g'), 'በቡቢባቤብቦቧቨቩቪቫቬቭቮቯቸቹቺቻቼችቾቿጨጩጪጫጬጭጮጯደዱዲዳዴድዶዷአኡኢኣኤእኦኧዐዑዒዓዔዕዖ዗ፈፉፊፋፌፍፎፏገጉጊጋጌግጎጏሀሁሂሃሄህሆሇሐሑሒሓሔሕሖሗኀኁኂኃኄኅኆኇኸኹኺኻኼኽኾ኿ጀጁጂጃጄጅጆጇዠዡዢዣዤዥዦዧቀቁቂቃቄቅቆቇከኩኪካኬክኮኯለሉሊላሌልሎሏመሙሚማሜምሞሟነኑኒናኔንኖኗኘኙኚኛኜኝኞኟጰጱጲጳጴጵጶጷፐፑፒፓፔፕፖፗረሩሪራሬርሮሯሠሡሢሣሤሥሦሧሰሱሲሳሴስሶሷሸሹሺሻሼሽሾሿጸጹጺጻጼጽጾጿፀፁፂፃፄፅፆፇተቱቲታቴትቶቷጠጡጢጣጤጥጦጧወዉዊዋዌውዎዏየዩዪያዬይዮዯዘዙዚዛዜዝዞዟviéqu', 'bbbbbbbbbbbbbbbbccccccccccccccccddddddddeeeeeeeeeeeeeeeeffffffffgggggggghhhhhhhhhhhhhhhhhhhhhhhhhhhhhhhhjjjjjjjjjjjjjjjjkkkkkkkkkkkkkkkkllllllllmmmmmmmmnnnnnnnnnnnnnnnnpppppppppppppppprrrrrrrrssssssssssssssssssssssssssssssssssssssssttttttttttttttttwwwwwwwwyyyyyyyyzzzzzzzzbeeko'), '[''’]', '', 'g'), '[^a-z0-9]+', ' ', 'g'), 'wo', 'w', 'g'), '(?<=\w)[ey]|e(?=[ao])', '', 'g'), '([a-z])\1+', '\1', 'g'))) STORED,
 	"phone" text NOT NULL,
 	"photo_id" uuid,
 	"language" "language" NOT NULL,
@@ -361,4 +363,14 @@ CREATE INDEX "trips_by_rider_name" ON "trips" USING gin (to_tsvector('simple', r
 CREATE INDEX "trips_by_plate_suffix" ON "trips" USING btree (reverse(translate(upper(car ->> 'plate'), 'አኦሮ -–—._/·፡።', 'AOR')) text_pattern_ops) WHERE car is not null and ended_at is not null;--> statement-breakpoint
 CREATE INDEX "trips_by_creation" ON "trips" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "trips_by_rider_phone" ON "trips" USING btree ("rider_phone","created_at") WHERE rider_phone is not null;--> statement-breakpoint
-CREATE INDEX "trips_awaiting_review" ON "trips" USING btree ("created_at") WHERE review_flag is not null and reviewed_at is null;
+CREATE INDEX "trips_awaiting_review" ON "trips" USING btree ("created_at") WHERE review_flag is not null and reviewed_at is null;--> statement-breakpoint
+CREATE INDEX "driver_profiles_by_licence_no" ON "driver_profiles" USING btree (translate(upper(licence_no), 'አኦሮ -–—._/·፡።', 'AOR'));--> statement-breakpoint
+CREATE INDEX "driver_profiles_by_licence_photo" ON "driver_profiles" USING btree ("licence_photo_id");--> statement-breakpoint
+CREATE INDEX "driver_profiles_pending" ON "driver_profiles" USING btree ("submitted_at") WHERE approval = 'pending';--> statement-breakpoint
+CREATE INDEX "driver_profiles_approved_by_expiry" ON "driver_profiles" USING btree ("licence_expiry") WHERE approval = 'approved';--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING gin ("name_vector");--> statement-breakpoint
+CREATE INDEX "users_by_role" ON "users" USING btree ("role","created_at");--> statement-breakpoint
+CREATE INDEX "users_by_phone" ON "users" USING btree ("phone" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_by_phone_suffix" ON "users" USING btree (reverse(phone) text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_by_photo" ON "users" USING btree ("photo_id") WHERE photo_id is not null;--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("role","created_at") WHERE status = 'suspended';

@@ -1,11 +1,22 @@
 import { Module, type DynamicModule } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import type { Adapters } from './common/adapters';
 import { CommonModule } from './common/common.module';
 import type { Settings } from './common/settings';
+import { DispatchModule } from './dispatch/dispatch.module';
+import { DriversModule } from './drivers/drivers.module';
+import { EarningsModule } from './earnings/earnings.module';
+import { FavouritesModule } from './favourites/favourites.module';
 import { HealthModule } from './health/health.module';
 import { MessagingModule } from './messaging/messaging.module';
+import { PhotosModule } from './photos/photos.module';
+import { PlacesModule } from './places/places.module';
+import { PreOrdersModule } from './pre-orders/pre-orders.module';
+import { PresenceModule } from './presence/presence.module';
+import { RatingsModule } from './ratings/ratings.module';
 import { RealtimeModule } from './realtime/realtime.module';
+import { TripsModule } from './trips/trips.module';
 
 @Module({
   imports: [
@@ -14,6 +25,17 @@ import { RealtimeModule } from './realtime/realtime.module';
     AuthModule,
     RealtimeModule,
     HealthModule,
+    PlacesModule,
+    FavouritesModule,
+    PhotosModule,
+    PresenceModule,
+    TripsModule,
+    PreOrdersModule,
+    DispatchModule,
+    RatingsModule,
+    EarningsModule,
+    DriversModule,
+    AccountModule,
   ],
 })
 export class AppModule {

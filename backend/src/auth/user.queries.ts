@@ -1,7 +1,7 @@
-import { and, eq, isNull, not, or } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
-import { trips } from '../database/schema/trips';
+import { IS_LIVE_WITH_DRIVER, trips } from '../database/schema/trips';
 import { users, type UserRow } from '../database/schema/users';
 
 export function createSuspendedRefusal(): Refusal {
@@ -38,9 +38,11 @@ export async function findTripIdsInProgress(db: Executor, userId: string): Promi
     .where(
       and(
         eq(trips.status, 'in_progress'),
-        // The conditions on `ended_at` and `claimed` select the partial indexes of open trips.
-        isNull(trips.endedAt),
-        or(eq(trips.passengerId, userId), and(eq(trips.driverId, userId), not(trips.claimed))),
+        // Each branch matches one partial index of open trips.
+        or(
+          and(eq(trips.passengerId, userId), isNull(trips.endedAt)),
+          and(eq(trips.driverId, userId), IS_LIVE_WITH_DRIVER),
+        ),
       ),
     );
   return rows.map((row) => row.id);

@@ -68,8 +68,17 @@ export class RealtimeService {
     this.closeRoomSockets(getSessionRoom(sessionId), code);
   }
 
+  /** The sessions stay valid. Clients connect again, to the rooms of the user's current role. */
+  disconnectUserSockets(userId: string): void {
+    this.disconnectRoomSockets(getUserRoom(userId));
+  }
+
   private closeRoomSockets(room: string, code: SessionCloseCode): void {
     this.server.to(room).emit('session:closed', { code });
+    this.disconnectRoomSockets(room);
+  }
+
+  private disconnectRoomSockets(room: string): void {
     // The Redis adapter routes even this server's disconnects through Redis, which may be down.
     this.server.local.in(room).disconnectSockets(true);
     this.server.in(room).disconnectSockets(true);

@@ -77,6 +77,8 @@ export interface AccountEvents {
   account: User;
   /** The driver's application was reviewed, or her licence expired. */
   application: DriverProfile;
+  /** The server may have missed events for this socket. Refetch, as after a reconnect. */
+  resync: Record<string, never>;
   /** Sent just before the server closes the socket of an ended or blocked session. */
   'session:closed': { code: 'unauthenticated' | 'suspended' };
 }

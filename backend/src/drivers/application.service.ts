@@ -1,0 +1,103 @@
+import { isLicenceValid, type DriverProfile, type FieldErrors } from '@adey/core';
+import { Injectable } from '@nestjs/common';
+import { lockUser, updateUser } from '../auth/user.queries';
+import { toUserView } from '../auth/user.view';
+import { Clock } from '../common/clock';
+import { Refusal } from '../common/refusal';
+import { DatabaseService, type Transaction } from '../database/database.service';
+import { driverProfiles, type DriverProfileRow, type UserRow } from '../database/schema/users';
+import { PhotoStoreService } from '../photos/photo-store.service';
+import { RealtimeService } from '../realtime/realtime.service';
+import type { ApplicationDto } from './application.dto';
+import { ApprovalService } from './approval.service';
+import { assertNoLiveTrip } from './assert-no-live-trip';
+import { findDriverProfile } from './driver-profile.queries';
+import { toDriverProfileView } from './driver-profile.view';
+
+/** A resubmission may leave out a photo to keep the stored one. */
+export interface Submission {
+  fields: ApplicationDto;
+  licenceJpeg?: Buffer;
+  portraitJpeg?: Buffer;
+}
+
+function hasChanges(
+  current: DriverProfile,
+  { fields, licenceJpeg, portraitJpeg }: Submission,
+): boolean {
+  if (licenceJpeg || portraitJpeg) return true;
+  return Object.entries(fields).some(
+    ([key, value]) => current[key as keyof DriverProfile] !== value,
+  );
+}
+
+function assertHasBothPhotos({ licenceJpeg, portraitJpeg }: Submission): void {
+  if (licenceJpeg && portraitJpeg) return;
+  const fields: FieldErrors = {};
+  if (!licenceJpeg) fields.licencePhoto = 'required';
+  if (!portraitJpeg) fields.portrait = 'required';
+  throw new Refusal('invalid_input', 'A first application needs licencePhoto and portrait', fields);
+}
+
+@Injectable()
+export class ApplicationService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly realtime: RealtimeService,
+    private readonly photoStore: PhotoStoreService,
+    private readonly approvals: ApprovalService,
+  ) {}
+
+  async submitApplication(userId: string, submission: Submission): Promise<DriverProfile> {
+    if (!isLicenceValid(submission.fields.licenceExpiry, this.clock.now())) {
+      throw new Refusal('invalid_input', 'licenceExpiry is in the past', {
+        licenceExpiry: 'licence_expired',
+      });
+    }
+    return this.database.runTransaction(async (tx) => {
+      const user = await lockUser(tx, userId);
+      const profile = await findDriverProfile(tx.db, userId);
+      if (profile) {
+        const current = toDriverProfileView(user, profile);
+        if (current.approval !== 'rejected' && !hasChanges(current, submission)) return current;
+        await assertNoLiveTrip(tx, userId);
+      } else {
+        assertHasBothPhotos(submission);
+      }
+      await this.saveLicenceAndCar(tx, userId, profile, submission);
+      const updatedUser = await this.saveNameAndPortrait(tx, user, submission);
+      return this.approvals.returnToPending(tx, updatedUser, 'application_changed');
+    });
+  }
+
+  private async saveLicenceAndCar(
+    tx: Transaction,
+    userId: string,
+    profile: DriverProfileRow | undefined,
+    { fields: { name, ...fields }, licenceJpeg }: Submission,
+  ): Promise<void> {
+    const licencePhotoId = licenceJpeg
+      ? await this.photoStore.savePhoto(tx, userId, licenceJpeg, profile?.licencePhotoId)
+      : profile?.licencePhotoId;
+    if (!licencePhotoId) throw new Error('An application needs a licence photo');
+    const values = { ...fields, licencePhotoId, submittedAt: this.clock.now() };
+    await tx.db
+      .insert(driverProfiles)
+      .values({ userId, ...values })
+      .onConflictDoUpdate({ target: driverProfiles.userId, set: values });
+  }
+
+  private async saveNameAndPortrait(
+    tx: Transaction,
+    user: UserRow,
+    { fields, portraitJpeg }: Submission,
+  ): Promise<UserRow> {
+    const photoId = portraitJpeg
+      ? await this.photoStore.savePhoto(tx, user.id, portraitJpeg, user.photoId)
+      : user.photoId;
+    const updatedUser = await updateUser(tx, user, { name: fields.name, photoId });
+    tx.afterCommit(() => this.realtime.emitToUser(user.id, 'account', toUserView(updatedUser)));
+    return updatedUser;
+  }
+}
