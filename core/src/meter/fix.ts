@@ -2,17 +2,35 @@ import { getKmPerLngDegree, KM_PER_DEGREE } from '../geo';
 import { SECOND_MS } from '../time';
 import type { TripPoint } from '../trips';
 import { getMedian } from './statistics';
-import type { Vector } from './vector';
+import { getDistance, type Vector } from './vector';
 
 export const METRES_PER_KM = 1000;
 
-/** A position in metres east (`x`) and north (`y`) on a flat projection, with its Unix time. */
-export interface TimedPosition extends Vector {
+export interface Fix extends Vector {
+  /** Unix time. */
   seconds: number;
+  point: TripPoint;
 }
 
-export interface Fix extends TimedPosition {
-  point: TripPoint;
+export function getIntervalSeconds(from: Fix, to: Fix): number {
+  return Math.abs(to.seconds - from.seconds);
+}
+
+/** Metres per second. */
+export function getSpeed(from: Fix, to: Fix): number {
+  return getDistance(from, to) / getIntervalSeconds(from, to);
+}
+
+export function getMedianSpeed(fixes: readonly Fix[]): number {
+  const speeds = fixes.flatMap((fix, index) => {
+    const next = fixes[index + 1];
+    return next ? getSpeed(fix, next) : [];
+  });
+  return getMedian(speeds);
+}
+
+export function getMedianPosition(positions: readonly Vector[]): Vector {
+  return { x: getMedian(positions.map(({ x }) => x)), y: getMedian(positions.map(({ y }) => y)) };
 }
 
 /** Orders by time, then by accuracy and position, so that upload order never affects the result. */

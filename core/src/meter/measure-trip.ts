@@ -1,8 +1,8 @@
 import { calculateFare, roundKm, type FareRates } from '../fare';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import type { TripPoint } from '../trips';
 import { selectFixes } from './filter-track';
-import { METRES_PER_KM } from './fix';
+import { getIntervalSeconds, METRES_PER_KM, type Fix } from './fix';
 import { measureTrackMetres } from './track-length';
 
 export interface MeterInput {
@@ -22,17 +22,32 @@ export interface MeterReading {
   hasUsableTrack: boolean;
 }
 
+const MIN_COVERED_FRACTION = 0.2;
+const TOLERATED_UNCOVERED_MS = 5 * MINUTE_MS;
+
 function isOutsideTrip(point: TripPoint, startedAt: Date, endedAt: Date): boolean {
   const time = new Date(point.at);
   return time < startedAt || time > endedAt;
 }
 
+/** False when the phone recorded only a small part of the trip, for example before it died. */
+function isTrackUsable(fixes: readonly Fix[], durationMs: number): boolean {
+  const [first, last] = [fixes[0], fixes.at(-1)];
+  if (!first || !last || first === last) return false;
+  const coveredMs = getIntervalSeconds(first, last) * SECOND_MS;
+  return (
+    coveredMs >= MIN_COVERED_FRACTION * durationMs ||
+    durationMs - coveredMs <= TOLERATED_UNCOVERED_MS
+  );
+}
+
 export function measureTrip(input: MeterInput): MeterReading {
   const { points, startedAt, endedAt, estKm, fareRates } = input;
   const fixes = selectFixes(points.filter((point) => !isOutsideTrip(point, startedAt, endedAt)));
-  const hasUsableTrack = fixes.length >= 2;
+  const durationMs = Math.max(0, endedAt.getTime() - startedAt.getTime());
+  const hasUsableTrack = isTrackUsable(fixes, durationMs);
   const actualKm = roundKm(hasUsableTrack ? measureTrackMetres(fixes) / METRES_PER_KM : estKm);
-  const actualMin = Math.max(0, Math.round((endedAt.getTime() - startedAt.getTime()) / MINUTE_MS));
+  const actualMin = Math.round(durationMs / MINUTE_MS);
   const fare = calculateFare(fareRates, actualKm, actualMin);
   return { actualKm, actualMin, fare, hasUsableTrack };
 }
