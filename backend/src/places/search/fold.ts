@@ -32,17 +32,8 @@ function spellNumber(word: string): string[] {
   return parts.filter((part): part is string => Boolean(part));
 }
 
-function collapseDoubleLetters(spelling: string): string {
-  return spelling.replace(/([a-z])\1+/g, '$1');
-}
-
 function foldSpelling(word: string): string {
-  return collapseDoubleLetters(
-    SPELLING_RULES.reduce(
-      (text, [pattern, replacement]) => text.replace(pattern, replacement),
-      word,
-    ),
-  );
+  return SPELLING_RULES.reduce((text, [pattern, letters]) => text.replace(pattern, letters), word);
 }
 
 /** Splits text in either script into words with one Latin spelling per sound. */
@@ -57,9 +48,9 @@ export function foldWords(text: string): string[] {
   return (keywords.length > 0 ? keywords : words).flatMap(spellNumber).map(foldSpelling);
 }
 
-/** Joins folded words, so that "Sar Bet" and "Sarbet" have one spelling. */
+/** Joins folded words and undoubles letters, so that "Sar Bet" and "Sarbett" have one spelling. */
 export function joinWords(words: string[]): string {
-  return collapseDoubleLetters(words.join(''));
+  return words.join('').replace(/([a-z])\1/g, '$1');
 }
 
 /** The consonants of a folded spelling. Leading weak letters are kept as one `a`. */

@@ -13,7 +13,7 @@ export const KIND_WORDS: Record<PlaceKind, string[]> = {
   hotel: ['hotel'],
   mall: ['mall', 'building', 'ሕንፃ'],
   market: ['market', 'ገበያ'],
-  church: ['church', 'cathedral', 'ቤተክርስቲያን'],
+  church: ['church', 'cathedral', 'ቤተክርስቲያን', 'ቤ/ክ'],
   mosque: ['mosque', 'መስጊድ'],
   condominium: ['condominium', 'condo'],
   embassy: ['embassy'],

@@ -1,9 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { foldWords, getSkeleton, joinWords } from './fold';
-import { getSimilarity } from './similarity';
+import { createSimilarityScorer } from './similarity';
 
 const MAX_PHRASE_WORDS = 3;
-const MIN_SIMILARITY = 0.72;
 const MIN_LETTERS_FOR_TYPO = 4;
 
 /** Adjacent words of a name or a query, joined into one spelling. */
@@ -12,6 +11,14 @@ export interface Phrase {
   firstWordIndex: number;
   wordCount: number;
 }
+
+/** Outside these limits a phrase matches only names with the same consonants. */
+interface InexactMatchLimits {
+  minSkeletonLength: number;
+  maxWordCount: number;
+}
+
+const NO_LIMITS: InexactMatchLimits = { minSkeletonLength: 1, maxWordCount: MAX_PHRASE_WORDS };
 
 export interface PhraseMatch<Item> {
   similarity: number;
@@ -34,8 +41,7 @@ export function listPhrases(words: string[]): Phrase[] {
 export class NameIndex<Item> {
   private readonly spellingsBySkeleton = new SearchableMap<Map<string, Map<Item, number>>>();
 
-  /** Skeletons shorter than `minInexactLength` match only exactly, which bounds the work. */
-  constructor(private readonly minInexactLength: number) {}
+  constructor(private readonly limits: InexactMatchLimits = NO_LIMITS) {}
 
   addName(item: Item, name: string): void {
     const words = foldWords(name);
@@ -51,24 +57,25 @@ export class NameIndex<Item> {
     }
   }
 
-  findMatches(typed: string): PhraseMatch<Item>[] {
+  findMatches(phrase: Phrase): PhraseMatch<Item>[] {
+    const getSimilarity = createSimilarityScorer(phrase.spelling);
     const matches: PhraseMatch<Item>[] = [];
-    for (const spellings of this.findSpellings(typed)) {
+    for (const spellings of this.findSpellings(phrase)) {
       for (const [spelling, nameShares] of spellings) {
-        const similarity = getSimilarity(typed, spelling);
-        if (similarity >= MIN_SIMILARITY) matches.push({ similarity, nameShares });
+        const similarity = getSimilarity(spelling);
+        if (similarity > 0) matches.push({ similarity, nameShares });
       }
     }
     return matches;
   }
 
-  private findSpellings(typed: string): Iterable<Map<string, Map<Item, number>>> {
-    const skeleton = getSkeleton(typed);
-    if (skeleton.length < this.minInexactLength) {
+  private findSpellings({ spelling, wordCount }: Phrase): Iterable<Map<string, Map<Item, number>>> {
+    const skeleton = getSkeleton(spelling);
+    if (skeleton.length < this.limits.minSkeletonLength || wordCount > this.limits.maxWordCount) {
       return [this.spellingsBySkeleton.get(skeleton) ?? new Map()];
     }
     const found = new Set(this.spellingsBySkeleton.atPrefix(skeleton).values());
-    if (typed.length >= MIN_LETTERS_FOR_TYPO) {
+    if (spelling.length >= MIN_LETTERS_FOR_TYPO) {
       for (const [spellings] of this.spellingsBySkeleton.fuzzyGet(skeleton, 1).values()) {
         found.add(spellings);
       }

@@ -1,4 +1,5 @@
 import { getDistanceKm, PLACE_KINDS, type LatLng } from '@adey/core';
+import { WHOLE_CITY } from '../addresses';
 import { listNames, type CatalogPlace, type Prominence } from '../catalog-place';
 import { AREAS } from '../data/areas';
 import { foldWords } from './fold';
@@ -6,7 +7,7 @@ import { KIND_WORDS } from './kind-words';
 import { listPhrases, NameIndex, type Phrase } from './name-index';
 
 const MAX_QUERY_WORDS = 8;
-const GENERIC_WORD_WEIGHT = 0.4;
+const MINOR_WORD_WEIGHT = 0.4;
 const MIN_GENERIC_WORD_SIMILARITY = 0.9;
 /** The value of a word that matches a place's kind or sub-city, relative to one in its name. */
 const CONTEXT_WEIGHT = 0.8;
@@ -43,17 +44,22 @@ function scoreWords<Item>(index: NameIndex<Item>, query: Query): Map<Item, numbe
 }
 
 export class PlaceSearch {
-  private readonly bundledIndex = new NameIndex<CatalogPlace>(1);
+  private readonly bundledIndex = new NameIndex<CatalogPlace>();
   // Thousands of local places start with any two consonants, and none of them would rank.
-  private readonly localIndex = new NameIndex<CatalogPlace>(3);
-  private readonly kindIndex = new NameIndex<string>(1);
-  private readonly areaIndex = new NameIndex<string>(1);
+  private readonly localIndex = new NameIndex<CatalogPlace>({
+    minSkeletonLength: 3,
+    maxWordCount: 1,
+  });
+  private readonly kindIndex = new NameIndex<string>();
+  private readonly areaIndex = new NameIndex<string>();
 
   constructor() {
     for (const kind of PLACE_KINDS) {
       for (const word of KIND_WORDS[kind]) this.kindIndex.addName(kind, word);
     }
-    for (const [areaId, { en }] of Object.entries(AREAS)) this.areaIndex.addName(areaId, en);
+    for (const [areaId, { en }] of Object.entries(AREAS)) {
+      for (const name of [en, WHOLE_CITY.en]) this.areaIndex.addName(areaId, name);
+    }
   }
 
   addPlace(place: CatalogPlace): void {
@@ -89,16 +95,17 @@ export class PlaceSearch {
   }
 
   private parseQuery(text: string): Query {
-    const words = foldWords(text).slice(0, MAX_QUERY_WORDS);
-    const weights = words.map((word) => (this.isGenericWord(word) ? GENERIC_WORD_WEIGHT : 1));
+    const phrases = listPhrases(foldWords(text).slice(0, MAX_QUERY_WORDS));
+    const weights = phrases
+      .filter(({ wordCount }) => wordCount === 1)
+      .map((word) => (this.isMinorWord(word) ? MINOR_WORD_WEIGHT : 1));
     const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
-    return {
-      phrases: listPhrases(words),
-      wordWeights: weights.map((weight) => weight / totalWeight),
-    };
+    return { phrases, wordWeights: weights.map((weight) => weight / totalWeight) };
   }
 
-  private isGenericWord(word: string): boolean {
+  /** True for a single letter, and for a generic word such as "square". */
+  private isMinorWord(word: Phrase): boolean {
+    if (word.spelling.length === 1) return true;
     return this.kindIndex
       .findMatches(word)
       .some(({ similarity }) => similarity >= MIN_GENERIC_WORD_SIMILARITY);
