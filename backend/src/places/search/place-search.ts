@@ -27,8 +27,9 @@ interface Query {
 /** For each item that matches part of the query, its best score for each word. */
 function scoreWords<Item>(index: NameIndex<Item>, query: Query): Map<Item, number[]> {
   const scoresByItem = new Map<Item, number[]>();
-  for (const { spelling, firstWordIndex, wordCount } of query.phrases) {
-    for (const { similarity, nameShares } of index.findMatches(spelling)) {
+  for (const phrase of query.phrases) {
+    const { firstWordIndex, wordCount } = phrase;
+    for (const { similarity, nameShares } of index.findMatches(phrase)) {
       for (const [item, nameShare] of nameShares) {
         const scores = scoresByItem.get(item) ?? query.wordWeights.map(() => 0);
         scoresByItem.set(item, scores);
