@@ -1,5 +1,12 @@
-import { cleanEnv, EnvError, EnvMissingError, makeValidator, str, type CleanedEnv } from 'envalid';
-import type { BaseValidator } from 'envalid';
+import {
+  cleanEnv,
+  EnvError,
+  EnvMissingError,
+  makeValidator,
+  str,
+  type BaseValidator,
+  type CleanedEnv,
+} from 'envalid';
 import { resolve } from 'node:path';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';

@@ -1,8 +1,10 @@
+import { Refusal } from './refusal';
 import { StartupError } from './startup-error';
 
 function describeError(error: unknown): unknown {
-  if (error instanceof StartupError) return error.message;
-  const { code, port } = Object(error) as { code?: string; port?: number };
+  if (error instanceof StartupError || error instanceof Refusal) return error.message;
+  const { code, message, port } = Object(error) as NodeJS.ErrnoException & { port?: number };
+  if (code?.startsWith('ERR_PARSE_ARGS')) return message;
   return code === 'EADDRINUSE' ? `Port ${port} is in use: set PORT to a free port.` : error;
 }
 

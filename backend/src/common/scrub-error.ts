@@ -1,21 +1,8 @@
+import { scrubText } from '@adey/core';
 import { DrizzleQueryError } from 'drizzle-orm';
 
-const MAX_MESSAGE_LENGTH = 1000;
+const MAX_QUERY_LENGTH = 1000;
 const MAX_CAUSE_DEPTH = 3;
-const SENSITIVE_PATTERNS = [
-  /\S+:\/\/\S+/g, // URLs: share links, gateway credentials
-  /\S+@\S+/g, // e-mail addresses
-  /(?=[\w-]*[A-Z\d-])[\w-]{20,}/g, // tokens, unlike snake_case identifiers
-  /\d+\.\d+/g, // coordinates
-  /\d[\d ]{2,}\d/g, // phone numbers, codes and PINs
-];
-
-export function scrubText(text: string): string {
-  return SENSITIVE_PATTERNS.reduce(
-    (scrubbed, pattern) => scrubbed.replace(pattern, '[redacted]'),
-    text.slice(0, MAX_MESSAGE_LENGTH),
-  );
-}
 
 /**
  * Copies `error` for a log or a crash report. Only its name, code, stack frames and causes are
@@ -26,7 +13,7 @@ export function scrubError(error: unknown, depth = 0): Error {
   const originalMessage = String(message ?? error);
   const safeMessage =
     error instanceof DrizzleQueryError
-      ? `Failed query: ${error.query.slice(0, MAX_MESSAGE_LENGTH)}`
+      ? `Failed query: ${error.query.slice(0, MAX_QUERY_LENGTH)}`
       : scrubText(originalMessage);
   const scrubbed = new Error(code ? `${safeMessage} (${code})` : safeMessage);
   scrubbed.name = name ?? 'Error';

@@ -1,9 +1,9 @@
-import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type PoolClient } from 'pg';
 import { Settings } from '../common/settings';
 import { CONNECTION_TIMEOUT_MS } from './connect';
-import { isDeadlock } from './database-errors';
+import { isDatabaseUnavailable, isDeadlock } from './database-errors';
 
 export type Executor = NodePgDatabase;
 type CommitCallback = () => Promise<void> | void;
@@ -15,10 +15,21 @@ export interface Transaction {
 }
 
 const POOL_SIZE = 10;
+// Bounds the wait on a connection that has gone silent, below the app's 15 s timeout.
+const QUERY_TIMEOUT_MS = 12_000;
+// Frees the row locks of a server that was cut off in the middle of a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
 function createExecutor(client: Pool | PoolClient): Executor {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+function tryRollback(client: PoolClient): Promise<boolean> {
+  return client.query('rollback').then(
+    () => true,
+    () => false,
+  );
 }
 
 @Injectable()
@@ -30,11 +41,13 @@ export class DatabaseService implements OnApplicationShutdown {
   // One executor per connection lets transactions reuse prepared queries.
   private readonly executorsByClient = new WeakMap<PoolClient, Executor>();
 
-  constructor(settings: Settings) {
+  constructor(@Inject(Settings) settings: Pick<Settings, 'databaseUrl'>) {
     this.pool = new Pool({
       connectionString: settings.databaseUrl,
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     });
     const logConnectionError = (error: Error): void =>
       this.logger.warn(`PostgreSQL connection failed: ${error.message}`);
@@ -79,9 +92,8 @@ export class DatabaseService implements OnApplicationShutdown {
       await client.query('commit');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => {
-        connectionBroken = true;
-      });
+      // Closing a broken connection also rolls its transaction back.
+      connectionBroken = isDatabaseUnavailable(error) || !(await tryRollback(client));
       throw error;
     } finally {
       client.release(connectionBroken);

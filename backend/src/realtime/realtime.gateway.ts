@@ -14,6 +14,7 @@ import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService } from '../database/database.service';
 import type { UserRow } from '../database/schema/users';
 import { getSocketRooms, RealtimeService } from './realtime.service';
+import { RedisRelayService } from './redis-relay.service';
 
 function getHandshakeToken({ handshake }: Socket): string | undefined {
   const { token } = handshake.auth;
@@ -27,6 +28,7 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
 
   constructor(
     private readonly realtime: RealtimeService,
+    private readonly redisRelay: RedisRelayService,
     private readonly sessions: SessionService,
     private readonly database: DatabaseService,
     private readonly sweeper: SweeperService,
@@ -47,10 +49,14 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
     this.sessions.signOutHook.addListener((tx, session) => {
       tx.afterCommit(() => this.realtime.closeSessionSockets(session.id, 'unauthenticated'));
     });
-    this.sweeper.registerTask({
+    const triggerSocketCheck = this.sweeper.registerTask({
       name: 'close-inactive-sockets',
       intervalMs: MINUTE_MS,
       run: () => this.closeInactiveSockets(),
+    });
+    this.redisRelay.startRelay(server, () => {
+      triggerSocketCheck();
+      server.local.emit('resync', {});
     });
   }
 
