@@ -9,12 +9,14 @@ import { Column, Row } from '../Flex';
 
 interface PickupTimeProps {
   time: Date | IsoTimestamp;
+  /** A line about the trip, below the time. */
+  summary?: string;
   trailing?: ReactNode;
 }
 
 const REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
-export function PickupTime({ time, trailing }: PickupTimeProps): ReactElement {
+export function PickupTime({ time, summary, trailing }: PickupTimeProps): ReactElement {
   useNow(REFRESH_INTERVAL_MS);
   const { title, detail } = useTimeFormat().describePickupTime(time);
 
@@ -26,6 +28,7 @@ export function PickupTime({ time, trailing }: PickupTimeProps): ReactElement {
         <AppText variant="caption" color="textMuted">
           {detail}
         </AppText>
+        {summary ? <AppText variant="label">{summary}</AppText> : null}
       </Column>
       {trailing}
     </Row>

@@ -49,11 +49,14 @@ export function CityMap({
   const hasCenterPin = onCenterChange !== undefined;
   // On a wide screen the sheet is a panel at the left.
   const hasSidePanel = useIsWideScreen() && Boolean(insets?.bottom);
-  const { top = 0, bottom = 0, left } = hasSidePanel ? SIDE_PANEL_INSETS : { ...insets, left: 0 };
+  const coveredInsets = hasSidePanel
+    ? SIDE_PANEL_INSETS
+    : { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0, left: 0 };
+  // Equal padding puts a fitted point under the centre pin.
+  const { top, bottom, left } = hasCenterPin ? NO_INSETS : coveredInsets;
 
   const cameraControls = useMemo<CameraControls>(() => {
-    // Equal padding puts a fitted point under the centre pin.
-    const padding = getFitPadding(hasCenterPin ? NO_INSETS : { top, bottom, left }, size.height);
+    const padding = getFitPadding({ top, bottom, left }, size.height);
     return {
       resumeFollowing,
       followBounds: (bounds) => {
@@ -62,7 +65,7 @@ export function CityMap({
         hasFittedRef.current = true;
       },
     };
-  }, [hasCenterPin, top, bottom, left, size, isFollowing, resumeFollowing]);
+  }, [top, bottom, left, size, isFollowing, resumeFollowing]);
 
   return (
     <View style={[styles.map, style]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -79,7 +82,7 @@ export function CityMap({
         </MapSurface>
       </CameraContext>
       {hasCenterPin && <CenterPin />}
-      <View style={[styles.footer, { bottom, left }]}>
+      <View style={[styles.footer, { bottom: coveredInsets.bottom, left: coveredInsets.left }]}>
         <AppText color="textMuted" maxFontSizeMultiplier={1.3} style={styles.attribution}>
           {tileAttribution}
         </AppText>

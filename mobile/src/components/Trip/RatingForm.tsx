@@ -16,8 +16,8 @@ interface RatingFormProps {
   name: string;
   withComment?: boolean;
   submitLabel?: string;
-  /** Called once the rating is saved, or when the user continues without one. */
-  onDone: () => void;
+  /** Called once the rating is saved or skipped. Without it, the rating cannot be skipped. */
+  onDone?: () => void;
 }
 
 const COMMENT_LIMITS = { minLength: 0, maxLength: MAX_RATING_COMMENT_LENGTH };
@@ -40,7 +40,7 @@ export function RatingForm({
   const submitRating = form.handleSubmit(async ({ stars, comment }) => {
     try {
       if (stars > 0) await rateTrip(tripId, { stars, comment: comment.trim() || undefined });
-      onDone();
+      onDone?.();
     } catch (error) {
       setFormErrors(form, error);
     }
@@ -70,10 +70,13 @@ export function RatingForm({
       <FormError control={form.control} />
       <Button
         label={submitLabel ?? t('common.done')}
+        disabled={!onDone && starsField.value === 0}
         loading={isSubmitting}
         onPress={submitRating}
       />
-      {errors.root && <Button variant="secondary" label={t('trip.rating.skip')} onPress={onDone} />}
+      {errors.root && onDone && (
+        <Button variant="secondary" label={t('trip.rating.skip')} onPress={onDone} />
+      )}
     </Column>
   );
 }

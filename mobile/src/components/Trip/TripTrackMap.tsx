@@ -1,8 +1,6 @@
 import { filterTrack, type LatLng, type TripPoint } from '@adey/core';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { cardSurface, radii } from '../../theme';
-import { CityMap, DestinationMarker, MapCamera, PickupMarker, RouteLine, TrackLine } from '../Map';
+import { DestinationMarker, MapCamera, MapCard, PickupMarker, RouteLine, TrackLine } from '../Map';
 
 interface TripTrackProps {
   trip: { pickup: LatLng; destination: LatLng };
@@ -26,14 +24,8 @@ export function TripTrackLayers({ trip, points }: TripTrackProps): ReactElement 
 
 export function TripTrackMap(props: TripTrackProps): ReactElement {
   return (
-    <View style={styles.card}>
-      <CityMap>
-        <TripTrackLayers {...props} />
-      </CityMap>
-    </View>
+    <MapCard>
+      <TripTrackLayers {...props} />
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { ...cardSurface, height: 240, overflow: 'hidden', borderRadius: radii.card },
-});

@@ -1,0 +1,55 @@
+import type { TripDriver } from '@adey/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Divider } from '../Card';
+import { Column, Row } from '../Flex';
+import { RatingLabel } from '../RatingLabel';
+import { Plate } from '../Trip';
+
+interface DriverDetailsProps {
+  driver: TripDriver;
+}
+
+export function DriverDetails({ driver }: DriverDetailsProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Row>
+        <Avatar name={driver.name} photoUrl={driver.photoUrl} size={60} highlighted />
+        <Column flex={1} gap="xxs">
+          <AppText variant="button">{driver.name}</AppText>
+          <Row wrap style={styles.credentials}>
+            <RatingLabel rating={driver.rating} />
+            <Row gap="xs" style={styles.shrinkable}>
+              <CircleCheck size={14} color={colors.online} />
+              <AppText variant="caption" color="textMuted" style={styles.shrinkable}>
+                {t('passenger.trip.documentsChecked')}
+              </AppText>
+            </Row>
+          </Row>
+        </Column>
+      </Row>
+      <Divider />
+      <Row wrap justify="space-between">
+        <View style={styles.shrinkable}>
+          <AppText variant="strong">{`${driver.carMake} ${driver.carModel}`}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {driver.carColour}
+          </AppText>
+        </View>
+        <Plate plate={driver.plate} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  credentials: { rowGap: 0 },
+  shrinkable: { flexShrink: 1 },
+});
