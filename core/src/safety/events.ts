@@ -2,7 +2,7 @@ import type { Incident, OperatorIncident } from './incident-types';
 import type { RideCheck, TripMessage } from './types';
 
 export interface SafetyEvents {
-  /** To the reporter: an operator took or closed her incident. */
+  /** To the sender of an SOS: it was opened, taken or closed. */
   incident: Incident;
   /** To operators: an incident was opened or changed. */
   'operator:incident': OperatorIncident;

@@ -3,7 +3,7 @@ import type { IsoTimestamp } from '../api';
 import type { LatLng } from '../geo';
 import type { LocalizedStop } from '../places';
 import type { TripActor, TripStatus } from '../trips';
-import { RIDE_CHECK_CAUSES, type RideCheckAnswer, type TripMessage } from './types';
+import { RIDE_CHECK_CAUSES, type RideCheckAnswer, type TripMessage, type TripParty } from './types';
 
 /** In descending order of urgency. */
 export const INCIDENT_KINDS = [
@@ -88,7 +88,7 @@ export type TimelineEntry = { at: IsoTimestamp } & (
   | { type: 'taken' | 'closed'; operatorName: string }
   | { type: 'note'; operatorName: string; text: string }
   | { type: 'transition'; status: TripStatus; actor: TripActor; reason: string | null }
-  | { type: 'ride_check'; party: TripMessage['sender']; answer: RideCheckAnswer | null }
+  | { type: 'ride_check'; party: TripParty; answer: RideCheckAnswer | null }
   | { type: 'message'; message: TripMessage }
 );
 
@@ -100,6 +100,7 @@ export interface IncidentDetail extends OperatorIncident {
     destination: LocalizedStop;
   } | null;
   car: Car | null;
+  positionAt: IsoTimestamp | null;
   track: LatLng[];
   timeline: TimelineEntry[];
 }

@@ -6,6 +6,9 @@ export const MAX_OPEN_REPORTS = 10;
 export const REPORT_WINDOW_MS = 7 * DAY_MS;
 
 export const MAX_TRUSTED_CONTACTS = 5;
+/** Night is the twelve dark hours of the Ethiopian clock. */
+export const NIGHT_START_HOUR = 18;
+export const NIGHT_END_HOUR = 6;
 export const MAX_TRIP_SMS_PER_DAY = 40;
 export const MAX_SOS_SMS_PER_HOUR = 30;
 /** How long a link still opens after its trip ended or its incident was closed. */

@@ -1,6 +1,9 @@
 import type { Language } from '../account';
 import type { IsoTimestamp } from '../api';
-import type { Position } from '../geo';
+import type { LatLng } from '../geo';
+
+export const TRIP_PARTIES = ['passenger', 'driver'] as const;
+export type TripParty = (typeof TRIP_PARTIES)[number];
 
 export interface TrustedContactRequest {
   name: string;
@@ -34,9 +37,10 @@ export type FollowStatus =
 /** What anyone who holds a share link may know. Only `status` remains after the end. */
 export interface FollowState {
   status: FollowStatus;
-  senderFirstName?: string;
+  /** The person whom the link follows. */
+  firstName?: string;
   driver?: { firstName: string; plate: string; car: string };
-  position?: Position & { ageSeconds: number };
+  position?: LatLng & { ageSeconds: number };
   etaMin?: number;
 }
 
@@ -56,7 +60,7 @@ export interface TripMessageRequest {
 export interface TripMessage {
   id: string;
   tripId: string;
-  sender: 'passenger' | 'driver';
+  sender: TripParty;
   phrase: MessagePhrase | null;
   text: string | null;
   createdAt: IsoTimestamp;

@@ -1,10 +1,10 @@
-import { MESSAGE_PHRASES } from '@adey/core';
+import { MESSAGE_PHRASES, TRIP_PARTIES } from '@adey/core';
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns';
 import { trips } from './trips';
 
 export const messagePhraseEnum = pgEnum('message_phrase', MESSAGE_PHRASES);
-export const tripPartyEnum = pgEnum('trip_party', ['passenger', 'driver']);
+export const tripPartyEnum = pgEnum('trip_party', TRIP_PARTIES);
 
 export const tripMessages = pgTable(
   'trip_messages',
