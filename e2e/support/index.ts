@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+export type { ApiClient, PassengerClient } from './api-client';
+export type { AppWindow } from './app-window';
+export { captureScreen } from './capture-screen';
+export type { DriverClient } from './driver-client';
+export { test, type OpenApp } from './fixtures';
+export { getTranslator, LANGUAGE, t } from './language';
+export { createPhotoFile } from './photo';
+export { offsetPosition, STOPS } from './stops';
+export { START_TIME, type TestServer } from './test-server';
