@@ -13,9 +13,10 @@ import { LoadingState } from '../components/States';
 import { BlockedScreen } from '../screens/Auth/BlockedScreen';
 import { SignInFlow } from '../screens/Auth/SignInFlow';
 import { SignUpScreen } from '../screens/Auth/SignUpScreen';
+import { WEB_BASE_PATH } from '../settings';
 import { useSessionStore } from '../store/sessionStore';
 import { colors } from '../theme';
-import { WEB_BASE_PATH } from '../settings';
+import { passengerLinkingScreens, PassengerStack } from './PassengerStack';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
 interface RoleNavigator {
@@ -37,7 +38,7 @@ function createLinking(screens: PathConfigMap<ParamListBase>): LinkingOptions<Pa
 }
 
 const ROLE_NAVIGATORS: Record<Role, RoleNavigator> = {
-  passenger: { Stack: SettingsScreen, linking: createLinking({}) },
+  passenger: { Stack: PassengerStack, linking: createLinking(passengerLinkingScreens) },
   driver: { Stack: SettingsScreen, linking: createLinking({}) },
   operator: { Stack: SettingsScreen, linking: createLinking({}) },
 };

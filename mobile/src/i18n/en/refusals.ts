@@ -30,6 +30,13 @@ export const refusals = {
   trip_active: 'This cannot be done during a trip.',
   application_not_pending: 'This application has already been reviewed.',
   application_changed: 'She has changed her application. Review it again.',
+  applicant_licence_expired:
+    'Her licence has expired. Reject the application so that she can send a renewed one.',
+  portrait_required: 'Passengers must see your photo. You can replace it, but not remove it.',
+  already_suspended: 'This account is already suspended.',
+  not_suspended: 'This account is not suspended.',
+  already_operator: 'This person is already an operator.',
+  not_operator: 'This person is no longer an operator.',
   photo_too_large: 'That photo is too large. Use one under 15 MB.',
   code_requested_too_soon: 'We just sent a code. Wait 30 seconds before asking again.',
   code_limit_reached: 'Too many codes were requested. Try again in an hour.',
