@@ -1,19 +1,9 @@
-import { estimateEtaMinutes, estimateTrip, isInsideServiceArea, type Quote } from '@adey/core';
+import { estimateEtaMinutes, estimateTrip, type Quote } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { Refusal } from '../common/refusal';
 import { FaresService } from '../fares/fares.service';
+import { assertInsideServiceArea } from '../places/service-area';
 import { NearbyCarsService } from '../presence/nearby-cars.service';
 import type { QuoteDto } from './trips.dto';
-
-export function assertInsideServiceArea(stops: QuoteDto): void {
-  for (const field of ['pickup', 'destination'] as const) {
-    if (!isInsideServiceArea(stops[field])) {
-      throw new Refusal('outside_service_area', `${field} is outside the service area`, {
-        [field]: 'outside_service_area',
-      });
-    }
-  }
-}
 
 @Injectable()
 export class QuotesService {
@@ -22,13 +12,13 @@ export class QuotesService {
     private readonly nearbyCars: NearbyCarsService,
   ) {}
 
-  async createQuote(stops: QuoteDto): Promise<Quote> {
-    assertInsideServiceArea(stops);
+  async createQuote({ pickup, destination }: QuoteDto): Promise<Quote> {
+    assertInsideServiceArea({ pickup, destination });
     const rates = await this.fares.getFareRates();
-    const [nearestCar] = await this.nearbyCars.listNearbyCars(stops.pickup);
+    const [nearestCar] = await this.nearbyCars.listNearbyCars(pickup);
     return {
-      ...estimateTrip(rates, stops.pickup, stops.destination),
-      pickupEtaMin: nearestCar ? estimateEtaMinutes(nearestCar, stops.pickup) : null,
+      ...estimateTrip(rates, pickup, destination),
+      pickupEtaMin: nearestCar ? estimateEtaMinutes(nearestCar, pickup) : null,
     };
   }
 }

@@ -18,9 +18,9 @@ import { trips, type TripRow } from '../database/schema/trips';
 import type { UserRow } from '../database/schema/users';
 import { FaresService } from '../fares/fares.service';
 import { PlacesService } from '../places/places.service';
+import { assertInsideServiceArea } from '../places/service-area';
 import { generatePin } from './boarding-pin.service';
 import { assertWithinBookingLimits } from './booking-limits';
-import { assertInsideServiceArea } from './quotes.service';
 import type { TripDetails } from './trip-details';
 import { recordTransition } from './trip-history';
 import { TripPublisherService } from './trip-publisher.service';
@@ -89,7 +89,7 @@ export class TripBookingService {
 
   /** `booker` is the passenger, or an operator who books for a caller. */
   async createTrip(booker: UserRow, request: CreateTripDto): Promise<Trip> {
-    assertInsideServiceArea(request);
+    assertInsideServiceArea({ pickup: request.pickup, destination: request.destination });
     return this.database.runTransaction(async (tx) => {
       await lockActiveBooker(tx, booker.id);
       const newTrip = this.buildTrip(booker.id, request, await this.fares.getFareRates(tx.db));

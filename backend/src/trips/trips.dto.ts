@@ -1,5 +1,4 @@
 import {
-  MAX_ADDRESS_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_POINTS_PER_BATCH,
@@ -7,7 +6,6 @@ import {
   TRIP_SCOPES,
   TRIP_STATUSES,
   type Rider,
-  type Stop,
   type TripScope,
   type TripStatus,
 } from '@adey/core';
@@ -24,13 +22,9 @@ import {
   UuidField,
 } from '../common/fields';
 import { PageQueryDto } from '../common/pagination';
+import { StopDto } from '../places/stop.dto';
 
 const MAX_TYPED_PIN_LENGTH = 16;
-
-export class StopDto extends LatLngDto implements Stop {
-  @TextField({ maxLength: MAX_ADDRESS_LENGTH })
-  address!: string;
-}
 
 export class RiderDto implements Rider {
   @TextField({ maxLength: MAX_NAME_LENGTH })
