@@ -9,13 +9,8 @@ const PHONE_PREFIX = /^(00251|251)?0?/;
 /** Shorter fragments, such as "3-AA", are part of nearly every plate in the city. */
 const PLATE_SERIAL = /\d{2}/;
 
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%]/g, '\\$&');
-}
-
-/** `toDocumentKey` removes `_`, the other wildcard. */
-function toPlatePattern(query: string): SQL {
-  return toDocumentKey(sql`${escapeLikePattern(query)}::text`);
+function toPlateKey(query: string): SQL {
+  return toDocumentKey(sql`${query}::text`);
 }
 
 /** Matches a whole number in any notation, its first digits, or its last digits. */
@@ -41,8 +36,8 @@ export function matchUser(query: string): SQL | undefined {
 
 export function matchDriverPlate(query: string): SQL {
   return PLATE_SERIAL.test(query)
-    ? sql`${driverProfiles.plateKey} like '%' || ${toPlatePattern(query)} || '%'`
-    : sql`${driverProfiles.plateKey} like ${toPlatePattern(query)}`;
+    ? sql`strpos(${driverProfiles.plateKey}, ${toPlateKey(query)}) > 0`
+    : eq(driverProfiles.plateKey, toPlateKey(query));
 }
 
 export function matchRider(query: string): SQL | undefined {
@@ -56,6 +51,5 @@ export function matchRider(query: string): SQL | undefined {
 export function matchTripPlate(query: string): SQL | undefined {
   if (!PLATE_SERIAL.test(query)) return undefined;
   const plateKey = toDocumentKey(sql`${trips.car} ->> 'plate'`);
-  const queryKey = toDocumentKey(sql`${query}::text`);
-  return and(isNotNull(trips.car), sql`reverse(${plateKey}) ^@ reverse(${queryKey})`);
+  return and(isNotNull(trips.car), sql`reverse(${plateKey}) ^@ reverse(${toPlateKey(query)})`);
 }

@@ -16,7 +16,13 @@ export const AUDIT_ACTIONS_BY_CATEGORY = {
   ],
   trips: ['trip_cancelled', 'trip_returned_to_search', 'trip_ended', 'trip_reviewed'],
   fares: ['fare_corrected', 'fares_changed'],
-  data: ['trips_exported', 'driver_totals_exported', 'place_saved', 'places_imported'],
+  data: [
+    'trips_exported',
+    'driver_totals_exported',
+    'place_saved',
+    'place_removed',
+    'places_imported',
+  ],
 } as const satisfies Record<AuditCategory, string[]>;
 export type AuditAction = (typeof AUDIT_ACTIONS_BY_CATEGORY)[AuditCategory][number];
 
@@ -47,6 +53,8 @@ export interface AuditEntry {
   operator: PersonReference;
   subjectUser: PersonReference | null;
   tripId: string | null;
+  /** The rider or the passenger of the trip. */
+  travellerName: string | null;
   reason: string | null;
   details: AuditDetails;
 }

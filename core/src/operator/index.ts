@@ -1,4 +1,5 @@
 export * from './audit-types';
+export * from './corrections';
 export * from './events';
 export * from './limits';
 export * from './live-types';

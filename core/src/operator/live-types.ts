@@ -20,7 +20,7 @@ export interface TripAlert {
 
 /** Each figure is null until a trip of the day gives it a value. */
 export interface TodayFigures {
-  medianPickupMin: number | null;
+  medianWaitSeconds: number | null;
   servedShare: number | null;
 }
 

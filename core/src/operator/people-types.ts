@@ -26,6 +26,8 @@ export interface Person extends User {
 }
 
 export interface Application extends DriverProfile {
+  /** Equal to `userId`. */
+  id: string;
   phone: string;
   /** The other accounts that have the same licence number. */
   licenceSharedWith: PersonReference[];

@@ -1,5 +1,6 @@
 import type { IsoDay, IsoTimestamp } from '../api';
 import type { FareRates } from '../fare';
+import type { Position } from '../geo';
 import type { LocalizedStop } from '../places';
 import type { ReviewFlag, Trip, TripActor, TripPoint, TripStatus } from '../trips';
 import type { PersonReference, RatingRecord, ReasonRequest } from './people-types';
@@ -8,6 +9,7 @@ export interface OperatorTrip extends Trip {
   /** The full name of the account that booked: a passenger, or an operator for a caller. */
   bookerName: string;
   statusChangedAt: IsoTimestamp;
+  /** The offers sent so far, while the trip is searching. */
   offerCount: number;
   /** Null again once an operator has reviewed the trip. */
   reviewFlag: ReviewFlag | null;
@@ -35,6 +37,8 @@ export interface OperatorTripDetail extends OperatorTrip {
   transitions: TransitionRecord[];
   ratings: RatingRecord[];
   track: TripPoint[];
+  /** The driver's latest position, while the trip is live. */
+  carPosition: Position | null;
 }
 
 interface TripSearch {
@@ -54,9 +58,6 @@ export interface PastTripFilter extends TripSearch {
   userId?: string;
 }
 
-/** Each is the last segment of `POST /operator/trips/:id/…`. */
-export type TripCorrection = 'cancel' | 'return-to-search' | 'end' | 'fare' | 'review';
-
 export interface TripCorrectionRequest extends ReasonRequest {
   /** The `version` that the operator saw. The correction is refused if it has changed. */
   version?: number;
@@ -67,8 +68,8 @@ export interface FareCorrectionRequest extends TripCorrectionRequest {
 }
 
 export interface FareRatesRequest extends FareRates, Partial<ReasonRequest> {
-  /** The `updatedAt` that the operator saw. The change is refused if it differs. */
-  expectedUpdatedAt?: IsoTimestamp;
+  /** The rates that the operator edited. The change is refused if they are no longer in force. */
+  previous?: FareRates;
 }
 
 /** What earlier bookings for a phone number hold. A new caller has no name and no stops. */

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Flex';
+import { SectionHeading } from './SectionHeading';
 
 interface PanelProps {
   title?: string;
@@ -15,9 +14,7 @@ export function Panel({ title, actions, children }: PanelProps): ReactElement {
     <Card role="group" aria-label={title}>
       {title ? (
         <Row wrap justify="space-between">
-          <AppText role="heading" aria-level={2} variant="button" style={styles.title}>
-            {title}
-          </AppText>
+          <SectionHeading title={title} />
           {actions}
         </Row>
       ) : null}
@@ -25,7 +22,3 @@ export function Panel({ title, actions, children }: PanelProps): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
-});

@@ -1,0 +1,44 @@
+import type { OperatorTrip, ReviewFlag } from '@adey/core';
+import { count, inArray } from 'drizzle-orm';
+import type { Executor } from '../database/database.service';
+import { tripOffers } from '../database/schema/offers';
+import type { TripRow } from '../database/schema/trips';
+import { attachParties, loadTripParties, type TripDetails } from '../trips/trip-details';
+import { toTripView } from '../trips/trip.view';
+
+export function getOpenReviewFlag({ reviewFlag, reviewedAt }: TripRow): ReviewFlag | null {
+  return reviewedAt ? null : reviewFlag;
+}
+
+/** The passenger's view, without her PIN and with both phone numbers at any status. */
+function toOperatorTripView(trip: TripDetails, offerCount: number): OperatorTrip {
+  const { pin, passenger, driver, ...view } = toTripView(trip, trip.passengerId);
+  return {
+    ...view,
+    passenger: { ...passenger, phone: trip.passenger.phone },
+    driver: driver && { ...driver, phone: trip.driver?.phone },
+    bookerName: trip.passenger.name,
+    statusChangedAt: trip.statusChangedAt.toISOString(),
+    offerCount,
+    reviewFlag: getOpenReviewFlag(trip),
+  };
+}
+
+/** Loads what the views of `rows` need, and returns the view function for those rows. */
+export async function loadOperatorTripViewer(
+  db: Executor,
+  rows: TripRow[],
+): Promise<(row: TripRow) => OperatorTrip> {
+  const searchingIds = rows.filter((row) => row.status === 'searching').map((row) => row.id);
+  const [partiesById, offerCounts] = await Promise.all([
+    loadTripParties(db, rows),
+    db
+      .select({ tripId: tripOffers.tripId, count: count() })
+      .from(tripOffers)
+      .where(inArray(tripOffers.tripId, searchingIds))
+      .groupBy(tripOffers.tripId),
+  ]);
+  const offerCountsByTripId = new Map(offerCounts.map((row) => [row.tripId, row.count]));
+  return (row) =>
+    toOperatorTripView(attachParties(row, partiesById), offerCountsByTripId.get(row.id) ?? 0);
+}

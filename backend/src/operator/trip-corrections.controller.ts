@@ -1,0 +1,77 @@
+import type { OperatorTripDetail } from '@adey/core';
+import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { Access, CurrentUser } from '../auth/access';
+import { UuidParam } from '../common/uuid-param';
+import type { UserRow } from '../database/schema/users';
+import { FareCorrectionDto, TripCorrectionDto } from './operator.dto';
+import { TripCorrectionService, type CorrectionCommand } from './trip-correction.service';
+import { TripDetailService } from './trip-detail.service';
+
+@Controller('operator/trips/:id')
+@Access('operator')
+export class TripCorrectionsController {
+  constructor(
+    private readonly corrections: TripCorrectionService,
+    private readonly detail: TripDetailService,
+  ) {}
+
+  @Post('cancel')
+  @HttpCode(HttpStatus.OK)
+  cancelTrip(
+    @CurrentUser() operator: UserRow,
+    @UuidParam('id') tripId: string,
+    @Body() body: TripCorrectionDto,
+  ): Promise<OperatorTripDetail> {
+    return this.correctTrip({ ...body, correction: 'cancel', tripId, operatorId: operator.id });
+  }
+
+  @Post('return-to-search')
+  @HttpCode(HttpStatus.OK)
+  returnToSearch(
+    @CurrentUser() operator: UserRow,
+    @UuidParam('id') tripId: string,
+    @Body() body: TripCorrectionDto,
+  ): Promise<OperatorTripDetail> {
+    return this.correctTrip({
+      ...body,
+      correction: 'return-to-search',
+      tripId,
+      operatorId: operator.id,
+    });
+  }
+
+  @Post('end')
+  @HttpCode(HttpStatus.OK)
+  endTrip(
+    @CurrentUser() operator: UserRow,
+    @UuidParam('id') tripId: string,
+    @Body() body: TripCorrectionDto,
+  ): Promise<OperatorTripDetail> {
+    return this.correctTrip({ ...body, correction: 'end', tripId, operatorId: operator.id });
+  }
+
+  @Post('fare')
+  @HttpCode(HttpStatus.OK)
+  correctFare(
+    @CurrentUser() operator: UserRow,
+    @UuidParam('id') tripId: string,
+    @Body() body: FareCorrectionDto,
+  ): Promise<OperatorTripDetail> {
+    return this.correctTrip({ ...body, correction: 'fare', tripId, operatorId: operator.id });
+  }
+
+  @Post('review')
+  @HttpCode(HttpStatus.OK)
+  markReviewed(
+    @CurrentUser() operator: UserRow,
+    @UuidParam('id') tripId: string,
+    @Body() body: TripCorrectionDto,
+  ): Promise<OperatorTripDetail> {
+    return this.correctTrip({ ...body, correction: 'review', tripId, operatorId: operator.id });
+  }
+
+  private async correctTrip(command: CorrectionCommand): Promise<OperatorTripDetail> {
+    await this.corrections.correctTrip(command);
+    return this.detail.getTripDetail(command.tripId);
+  }
+}
