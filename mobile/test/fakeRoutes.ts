@@ -140,7 +140,10 @@ function createRoutes(server: FakeServer): Record<string, RouteHandler> {
 /** A handler returns a response body, or a refusal. Any other route answers 404. */
 export function registerDefaultRoutes(adapter: MockAdapter, server: FakeServer) {
   const routes = createRoutes(server);
-  adapter.onAny().reply(({ method = '', url = '', data, params }) => {
+  adapter.onAny().reply(({ method = '', url = '', data, params, headers }) => {
+    const isPublic = /^\/(health|config|auth)/.test(url);
+    if (!isPublic && !headers?.Authorization) return createRefusal('unauthenticated');
+
     const id = /^\/(?:trips|offers)\/([^/]+)/.exec(url)?.[1];
     const handler = routes[`${method.toUpperCase()} ${id ? url.replace(`/${id}`, '/:id') : url}`];
     if (!handler) return createRefusal('not_found');

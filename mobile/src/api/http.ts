@@ -42,6 +42,10 @@ async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
       baseURL: getServices().apiUrl,
       headers: { ...createAuthHeaders(token), ...contentType },
     });
+    // A captive portal answers 200 with a page of its own, which must not count as a receipt.
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw new AxiosError(`Expected data from ${config.url}, but received an HTML page.`);
+    }
     reachabilityEmitter.emit(true);
     return response.data;
   } catch (cause) {

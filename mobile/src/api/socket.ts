@@ -42,7 +42,10 @@ export const createServerSocket: SocketFactory = ({ url, token, ...handlers }) =
         };
         socket.timeout(timeoutMs).emit('position', position, handleReply);
       }),
-    reconnect: () => void socket.disconnect().connect(),
+    reconnect: () => {
+      socket.disconnect().connect();
+      clearTimeout(retryTimer);
+    },
     close: () => {
       clearTimeout(retryTimer);
       socket.off().offAny().disconnect();

@@ -11,13 +11,10 @@ export async function callPhone(phone: string): Promise<void> {
 /** Opens `target` in the phone's maps app. */
 export async function openNavigation({ lat, lng }: LatLng): Promise<void> {
   const target = `${lat},${lng}`;
-  await Linking.openURL(
-    Platform.select({
-      android: `geo:${target}?q=${target}`,
-      ios: `maps://?daddr=${target}&dirflg=d`,
-      default: `https://www.openstreetmap.org/directions?to=${target}`,
-    }),
-  );
+  if (Platform.OS === 'android') await Linking.openURL(`geo:${target}?q=${target}`);
+  else if (Platform.OS === 'ios') await Linking.openURL(`maps://?daddr=${target}&dirflg=d`);
+  // expo-linking would replace the page, which stops the tracking.
+  else window.open(`https://www.openstreetmap.org/directions?to=${target}`, '_blank', 'noopener');
 }
 
 export function openAppSettings(): Promise<void> {

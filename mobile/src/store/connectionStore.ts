@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { probeHealth } from '../api/health';
 import { reachabilityEmitter } from '../api/http';
-import { socketStatusEmitter } from '../api/socket';
+import { socketStatusEmitter, subscribeToServerEvent } from '../api/socket';
 import { onAppForeground } from '../device/appState';
 import { getServices } from '../services';
 import { coalesceCalls } from '../utils/coalesceCalls';
@@ -60,6 +60,7 @@ export function startConnectionMonitor(): Unsubscribe {
       void checkConnection();
       if (isConnected) resyncEmitter.emit();
     }),
+    subscribeToServerEvent('resync', () => resyncEmitter.emit()),
     onAppForeground(() => {
       void checkConnection();
       resyncEmitter.emit();

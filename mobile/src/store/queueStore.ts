@@ -31,6 +31,14 @@ export function getRecordedTrack(tripId: string): RecordedTrack {
   return useQueueStore.getState().tracks[tripId] ?? EMPTY_TRACK;
 }
 
+export function hasQueuedUploads(): boolean {
+  const { taps, tracks } = useQueueStore.getState();
+  const hasPoints = Object.values(tracks).some(
+    (track) => track.uploadedCount < track.points.length,
+  );
+  return taps.length > 0 || hasPoints;
+}
+
 function setTrack(tripId: string, track: RecordedTrack): void {
   useQueueStore.setState(({ tracks }) => ({ tracks: { ...tracks, [tripId]: track } }));
 }

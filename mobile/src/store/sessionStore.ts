@@ -10,11 +10,13 @@ import {
   requestAccountDeletion,
   type AccountChanges,
 } from '../api/account';
-import { hasErrorCode, ignoreApiError } from '../api/apiError';
+import { ApiError, hasErrorCode, ignoreApiError } from '../api/apiError';
 import { queryClient } from '../api/queryClient';
 import { deleteToken, getCachedToken, loadToken, saveToken } from '../storage/sessionToken';
 import { clearUserStorage, createUserStorage } from '../storage/userStorage';
 import { createEmitter } from '../utils/emitter';
+import { hasQueuedUploads } from './queueStore';
+import { uploadQueue } from './queueUpload';
 
 export { postCodeRequest as requestCode } from '../api/account';
 
@@ -130,8 +132,12 @@ export async function updateAccount(changes: AccountChanges): Promise<void> {
   setCurrentUser(await patchAccount(changes));
 }
 
-/** The phone is wiped even when the server cannot be reached. */
+/** Works without a connection, unless wiping the phone would lose part of a trip. */
 export async function signOut(): Promise<void> {
+  await uploadQueue();
+  if (hasQueuedUploads()) {
+    throw new ApiError('network_error', 'Queued taps or points must be sent before sign-out.');
+  }
   if (getCachedToken()) await postSignOut().catch(ignoreApiError);
   await endSession();
 }

@@ -3,6 +3,7 @@ import { isFinalStatus, SECOND_MS } from '@adey/core';
 import { hasErrorCode, ignoreApiError } from '../api/apiError';
 import { serverEventEmitter, subscribeToServerEvent } from '../api/socket';
 import { fetchOpenTrips, fetchTrip } from '../api/trips';
+import { getCachedToken, loadToken } from '../storage/sessionToken';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import {
   combineSubscriptions,
@@ -11,7 +12,6 @@ import {
   type Unsubscribe,
 } from '../utils/emitter';
 import { checkConnection, onResync } from './connectionStore';
-import { useSessionStore } from './sessionStore';
 import { hasLiveTrip } from './tripSelectors';
 import { getStoredTrip, receiveTrip, releaseTrip, useTripStore } from './tripStore';
 
@@ -33,12 +33,13 @@ export async function refreshTrip(tripId: string): Promise<void> {
 }
 
 async function loadTrips(): Promise<void> {
-  const userId = useSessionStore.getState().user?.id;
+  const token = await loadToken();
   const storedOpenTrips = useTripStore
     .getState()
     .trips.filter(({ status }) => !isFinalStatus(status));
   const openTrips = await fetchOpenTrips();
-  if (userId !== useSessionStore.getState().user?.id) return;
+  // The session may have ended during the request.
+  if (token !== getCachedToken()) return;
 
   openTrips.forEach(receiveTrip);
   const closedTrips = storedOpenTrips.filter(({ id }) => !openTrips.some((trip) => trip.id === id));
