@@ -111,3 +111,9 @@ jest.mock('expo-location', () => ({
 
 // The library's own components run, and render their children after a `mapReady` event.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
+}));

@@ -1,4 +1,13 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
 import { createApp, type EntryServices } from '../App';
 import { i18n } from '../src/i18n';
 import { useSessionStore } from '../src/store/sessionStore';
@@ -9,14 +18,18 @@ let stopServices: (() => void) | undefined;
 
 /** Unmounts the app and clears its memory but not its storage, as killing the process does. */
 export async function stopApp() {
-  cleanup();
+  await cleanupAsync();
   await act(async () => stopServices?.());
   stopServices = undefined;
 }
 
-/** Renders the whole app against `server`. A second call in one test restarts the app. */
-export async function renderApp(server: { services: EntryServices }) {
+/**
+ * Renders the whole app against `server`, opened by a deep link if `path` is given.
+ * A second call in one test restarts the app.
+ */
+export async function renderApp(server: { services: EntryServices }, { path = '' } = {}) {
   await stopApp();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `adey://app/${path}` : null);
   const { App, stop } = createApp(server.services);
   stopServices = stop;
   render(<App />);
@@ -31,6 +44,13 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+export async function pressDialogButton(name: string) {
+  const button = await waitFor(() =>
+    within(screen.UNSAFE_getAllByType(Modal).at(-1)!).getByRole('button', { name }),
+  );
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function fillField(label: string, text: string) {
