@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { exitWithError, stopOnSignals } from '../src/common/process-exit';
 import { StartupError } from '../src/common/startup-error';
 import { startDevServer } from './dev-server';
-import { findFreePort } from './free-port';
+import { findFreePort } from './ports';
 
 const APP_DIRECTORY = resolve(__dirname, '../../mobile/dev');
 const PREFERRED_APP_PORT = 8081;

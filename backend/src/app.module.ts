@@ -10,12 +10,14 @@ import { EarningsModule } from './earnings/earnings.module';
 import { FavouritesModule } from './favourites/favourites.module';
 import { HealthModule } from './health/health.module';
 import { MessagingModule } from './messaging/messaging.module';
+import { OperatorModule } from './operator/operator.module';
 import { PhotosModule } from './photos/photos.module';
 import { PlacesModule } from './places/places.module';
 import { PreOrdersModule } from './pre-orders/pre-orders.module';
 import { PresenceModule } from './presence/presence.module';
 import { RatingsModule } from './ratings/ratings.module';
 import { RealtimeModule } from './realtime/realtime.module';
+import { SafetyModule } from './safety/safety.module';
 import { TripsModule } from './trips/trips.module';
 
 @Module({
@@ -35,7 +37,9 @@ import { TripsModule } from './trips/trips.module';
     RatingsModule,
     EarningsModule,
     DriversModule,
+    SafetyModule,
     AccountModule,
+    OperatorModule,
   ],
 })
 export class AppModule {

@@ -14,7 +14,7 @@ import { OutboxService } from '../messaging/outbox.service';
 import { PhotoStoreService } from '../photos/photo-store.service';
 import { PresenceService } from '../presence/presence.service';
 import { RealtimeService } from '../realtime/realtime.service';
-import { TripErasureService } from '../trips/trip-erasure.service';
+import { SafetyErasureService } from '../safety/safety-erasure.service';
 import { TripReleaseService } from '../trips/trip-release.service';
 import { reassignCallerTrips } from './active-operators';
 
@@ -42,7 +42,7 @@ export class AccountDeletionService {
     private readonly favourites: FavouritesService,
     private readonly presence: PresenceService,
     private readonly tripRelease: TripReleaseService,
-    private readonly tripErasure: TripErasureService,
+    private readonly safetyErasure: SafetyErasureService,
   ) {}
 
   deleteAccount(userId: string): Promise<User> {
@@ -63,7 +63,8 @@ export class AccountDeletionService {
   }
 
   private async eraseRows(tx: Transaction, { id, authSubject }: UserRow): Promise<void> {
-    await this.tripErasure.eraseUserTrips(tx, id);
+    // This covers her trips and presence too, and spares the evidence of open incidents.
+    await this.safetyErasure.eraseUserData(tx, id);
     await this.deletionHook.callListeners(tx, id);
     await this.favourites.deleteAllFavourites(tx, id);
     await tx.db.delete(driverProfiles).where(eq(driverProfiles.userId, id));

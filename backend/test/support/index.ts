@@ -1,4 +1,4 @@
 export * from './http-client';
 export * from './test-server';
 export * from './test-socket';
-export * from './wait-until';
+export * from '../../dev/wait-until';

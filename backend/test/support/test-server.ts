@@ -37,6 +37,11 @@ export const TEST_START_TIME = new Date('2027-03-01T06:00:00.000Z');
 const DELETE_ALL_ROWS = sql`
   do $$
   begin
+    -- Waits for any sweep that is in the middle of a transaction.
+    execute (
+      select 'lock table ' || string_agg(quote_ident(tablename), ', ') || ' in exclusive mode'
+      from pg_tables where schemaname = 'public'
+    );
     -- One statement, so that foreign keys are checked only after every table is empty.
     execute (
       select 'with ' || string_agg(format('%I as (delete from public.%1$I)', tablename), ', ') || ' select'

@@ -1,6 +1,6 @@
 import type { ServerEventName, ServerEventPayloads } from '@adey/core';
 import { io, type Socket } from 'socket.io-client';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '../../dev/wait-until';
 
 /** A real Socket.IO client that records every event. */
 export class TestSocket {

@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MS, CODE_RESEND_INTERVAL_MS, HOUR_MS } from '@adey/core';
-import { signInCodes } from '../src/database/schema/sessions';
-import { useTestServer } from './support';
+import { signInCodes } from '../../src/database/schema/sessions';
+import { useTestServer } from '../support';
 
 const PHONE = '+251911234567';
 
