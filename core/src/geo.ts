@@ -25,6 +25,15 @@ export function getDistanceKm(from: LatLng, to: LatLng): number {
   return Math.hypot(northKm, eastKm);
 }
 
+/** Returns the position `km` from `from` on the straight line to `to`, and never past `to`. */
+export function moveToward(from: LatLng, to: LatLng, km: number): Position {
+  const share = km >= getDistanceKm(from, to) ? 1 : km / getDistanceKm(from, to);
+  const latDelta = to.lat - from.lat;
+  const lngDelta = to.lng - from.lng;
+  const heading = (Math.atan2(lngDelta, latDelta) / RADIANS_PER_DEGREE + 360) % 360;
+  return { lat: from.lat + latDelta * share, lng: from.lng + lngDelta * share, heading };
+}
+
 export function snapToPrivacyGrid({ lat, lng }: LatLng): LatLng {
   const snapDegrees = (degrees: number): number =>
     Number((Math.round(degrees / PRIVACY_GRID_DEGREES) * PRIVACY_GRID_DEGREES).toFixed(4));

@@ -1,6 +1,5 @@
 import {
   addAddisDays,
-  ADDIS_TIME_ZONE,
   getAddisDay,
   getAddisDayStart,
   PAGE_SIZE,
@@ -9,11 +8,12 @@ import {
   type Page,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, gte, isNotNull, lt, max, sql, sum, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNotNull, lt, max, sum, type SQL } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service';
 import { trips } from '../database/schema/trips';
+import { buildAddisDay } from '../trips/trip.sql';
 
-const END_DAY = sql<IsoDay>`(${trips.endedAt} at time zone '${sql.raw(ADDIS_TIME_ZONE)}')::date`;
+const END_DAY = buildAddisDay(trips.endedAt);
 
 /** Selects the driver's paid trips that ended on or before `lastDay`. */
 function buildPaidTripsFilter(driverId: string, lastDay: IsoDay | undefined): SQL | undefined {

@@ -1,7 +1,11 @@
-import { PRIVACY_GRID_DEGREES } from '@adey/core';
+import { ADDIS_TIME_ZONE, PRIVACY_GRID_DEGREES, type IsoDay } from '@adey/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blockedPairs } from '../database/schema/blocks';
 import { trips, tripTransitions } from '../database/schema/trips';
+
+export function buildAddisDay(time: SQLWrapper): SQL<IsoDay> {
+  return sql<IsoDay>`(${time} at time zone '${sql.raw(ADDIS_TIME_ZONE)}')::date`;
+}
 
 export function buildStopDegrees(stop: SQLWrapper, axis: 'lat' | 'lng'): SQL {
   return sql`(${stop} -> '${sql.raw(axis)}')::float8`;

@@ -118,6 +118,9 @@ export const trips = pgTable(
     index('trips_by_plate_suffix')
       .on(sql`reverse(${toDocumentKey(sql`car ->> 'plate'`)}) text_pattern_ops`)
       .where(sql`car is not null and ended_at is not null`),
+    index('trips_fares_by_end')
+      .on(table.endedAt)
+      .where(sql`final_fare is not null`),
     index('trips_by_creation').on(table.createdAt),
     index('trips_by_rider_phone')
       .on(table.riderPhone, table.createdAt)
