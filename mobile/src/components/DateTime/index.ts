@@ -1,3 +1,3 @@
 export { DayField } from './DayField';
 export { PickupTime } from './PickupTime';
-export { getDefaultPickupTime, PickupTimeField } from './PickupTimeField';
+export { getDefaultPickupTime, ScheduleControl } from './ScheduleControl';

@@ -9,18 +9,23 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
+import { ScheduleControl } from '../../../../components/DateTime';
 import { MapSheet } from '../../../../components/MapSheet';
 import { ErrorNotice, Notice } from '../../../../components/Notice';
+import { QuoteSummary } from '../../../../components/Passenger/QuoteSummary';
 import { StopsCard } from '../../../../components/Trip';
 import { useQuote } from '../../../../hooks/useBookingQueries';
 import { useNow } from '../../../../hooks/useNow';
 import { useCurrentTrips } from '../../../../hooks/useTrips';
-import { closeBooking, openSearch, useBookingStore } from '../../../../store/bookingStore';
+import {
+  closeBooking,
+  openSearch,
+  setBookingOptions,
+  useBookingStore,
+} from '../../../../store/bookingStore';
 import { useIsOffline } from '../../../../store/connectionStore';
 import { HomeTopBar } from '../HomeTopBar';
 import { BookingOptionTiles } from './BookingOptionTiles';
-import { QuoteSummary } from './QuoteSummary';
-import { ScheduleControl } from './ScheduleControl';
 import { useTripRequest } from './useTripRequest';
 
 interface BookingOverlayProps {
@@ -45,7 +50,8 @@ export function BookingOverlay({
   const hasOwnLiveTrip = useCurrentTrips().some((trip) => isTripLive(trip) && !trip.rider);
 
   const isInside = isInsideServiceArea(pickup) && isInsideServiceArea(destination);
-  const scheduleError = scheduledFor && getPreOrderWindowError(new Date(scheduledFor), now);
+  const pickupTime = scheduledFor ? new Date(scheduledFor) : null;
+  const scheduleError = pickupTime && getPreOrderWindowError(pickupTime, now);
   const isSecondOwnTrip = hasOwnLiveTrip && !scheduledFor && !rider;
   const canRequest = quote.data !== undefined && !isOffline && !scheduleError && !isSecondOwnTrip;
 
@@ -71,7 +77,13 @@ export function BookingOverlay({
           onPickupPress={() => openSearch('pickup')}
           onDestinationPress={() => openSearch('destination')}
         />
-        {isInside && <ScheduleControl error={scheduleError ?? undefined} />}
+        {isInside && (
+          <ScheduleControl
+            value={pickupTime}
+            onChange={(time) => setBookingOptions({ scheduledFor: time?.toISOString() ?? null })}
+            error={scheduleError ?? undefined}
+          />
+        )}
         {isInside && <BookingOptionTiles />}
         {renderQuoteOrCause()}
         {isSecondOwnTrip && <Notice message={t('passenger.booking.ownTripIsLive')} />}

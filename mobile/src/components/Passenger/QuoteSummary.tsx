@@ -3,12 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Button } from '../../../../components/Button';
-import { ErrorNotice } from '../../../../components/Notice';
-import { EstimateRow } from '../../../../components/Passenger/EstimateRow';
-import { formatMinutes } from '../../../../i18n';
-import { colors } from '../../../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ErrorNotice } from '../Notice';
+import { EstimateRow } from './EstimateRow';
+import { formatMinutes } from '../../i18n';
+import { colors } from '../../theme';
 
 interface QuoteSummaryProps {
   quote: UseQueryResult<Quote>;
