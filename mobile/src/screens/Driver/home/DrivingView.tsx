@@ -1,0 +1,54 @@
+import { isTripLive, type DriverProfile, type Offer, type Trip } from '@adey/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MapTopBar } from '../../../components/MapTopBar';
+import { useWatchOwnPosition } from '../../../hooks/useOwnPosition';
+import { ActiveTripSheet } from './ActiveTripSheet';
+import { CancelledTripSheet } from './CancelledTripSheet';
+import { HomeMap } from './HomeMap';
+import { getNextStop } from './tripProgress';
+import { OfferSheet } from './OfferSheet';
+import { PresenceSheet } from './PresenceSheet';
+import { TripNoticeDialog } from './TripNoticeDialog';
+import { TripSummary } from './TripSummary';
+
+interface DrivingViewProps {
+  application: DriverProfile | null;
+  trip: Trip | null;
+  offer: Offer | null;
+}
+
+export function DrivingView({ application, trip, offer }: DrivingViewProps): ReactElement {
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const liveTrip = trip && isTripLive(trip) ? trip : null;
+  const route = liveTrip ?? offer;
+  useWatchOwnPosition();
+
+  // An offer opens over a trip's summary, which keeps the fare to collect in view.
+  function renderSheet(): ReactElement | null {
+    const sheetProps = { onHeightChange: setSheetHeight };
+    if (liveTrip) return <ActiveTripSheet key={liveTrip.id} trip={liveTrip} {...sheetProps} />;
+    if (offer) return <OfferSheet key={offer.id} offer={offer} {...sheetProps} />;
+    if (trip?.status === 'completed') return null;
+    if (trip) return <CancelledTripSheet trip={trip} {...sheetProps} />;
+    return application && <PresenceSheet application={application} {...sheetProps} />;
+  }
+
+  return (
+    <View style={styles.screen}>
+      {trip?.status === 'completed' ? (
+        <TripSummary key={trip.id} trip={trip} />
+      ) : (
+        <>
+          <HomeMap nextStop={route && getNextStop(route)} sheetHeight={sheetHeight} />
+          <MapTopBar />
+        </>
+      )}
+      {renderSheet()}
+      {!offer && <TripNoticeDialog />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
