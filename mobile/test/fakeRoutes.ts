@@ -13,7 +13,7 @@ import {
 import type MockAdapter from 'axios-mock-adapter';
 
 import type { FakeServer } from './fakeServer';
-import { buildTrip, buildUser } from './fixtures';
+import { buildDriverProfile, buildTrip, buildUser } from './fixtures';
 
 export const TEST_TOKEN = 'test-token';
 export const TEST_CODE = '123456';
@@ -119,6 +119,7 @@ function createRoutes(server: FakeServer): Record<string, RouteHandler> {
     'POST /trips/:id/rating': ({ id, body }) =>
       void server.trips.set(id, { ...server.trips.get(id)!, givenStars: body.stars }),
 
+    'GET /driver/application': () => buildDriverProfile(),
     'GET /driver/presence': () => server.getPresence(),
     'PUT /driver/presence': ({ body }) => {
       if (!body.heartbeat) server.isOnline = body.online;

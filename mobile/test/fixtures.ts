@@ -3,6 +3,7 @@ import {
   estimateTrip,
   OFFER_TIMEOUT_MS,
   SEARCH_TIMEOUT_MS,
+  type DriverProfile,
   type LocalizedStop,
   type Offer,
   type Trip,
@@ -67,6 +68,28 @@ export function buildUser({ role = 'passenger', ...overrides }: Partial<User> = 
     ratingCount: 0,
     status: 'active',
     createdAt: getTimestamp(),
+    ...overrides,
+  };
+}
+
+export function buildDriverProfile(overrides: Partial<DriverProfile> = {}): DriverProfile {
+  const { name, plate, carMake, carModel, carColour, photoUrl } = TEST_DRIVER;
+  return {
+    userId: 'driver-1',
+    name,
+    genderDeclared: 'female',
+    licenceNo: 'AA123456',
+    licenceExpiry: '2099-12-31',
+    licencePhotoUrl: '/photos/licence-1',
+    portraitUrl: photoUrl,
+    plate,
+    carMake,
+    carModel,
+    carColour,
+    approval: 'approved',
+    rejectReason: null,
+    reviewedBy: 'operator-1',
+    submittedAt: getTimestamp(),
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import { SECOND_MS, type RefusalBody } from '@adey/core';
-import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosRequestConfig, type Method } from 'axios';
 
 import { getServices } from '../services';
 import { getCachedToken, loadToken } from '../storage/sessionToken';
@@ -29,18 +29,17 @@ function convertToApiError({ code, message, response }: AxiosError<RefusalBody>)
   }
   // A response without a refusal code comes from a proxy, so it says nothing about the request.
   if (response) return new ApiError('service_unavailable', message, 503);
-  return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error', message);
+  const hasTimedOut = code === AxiosError.ETIMEDOUT || code === AxiosError.ERR_CANCELED;
+  return new ApiError(hasTimedOut ? 'timeout' : 'network_error', message);
 }
 
 async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   const token = await loadToken();
-  // Without this type, axios labels FormData as URL-encoded on Android, and the upload fails.
-  const contentType = config.data instanceof FormData && { 'Content-Type': 'multipart/form-data' };
   try {
     const response = await axiosInstance.request<Body>({
       ...config,
       baseURL: getServices().apiUrl,
-      headers: { ...createAuthHeaders(token), ...contentType },
+      headers: { ...createAuthHeaders(token), ...config.headers },
     });
     // A captive portal answers 200 with a page of its own, which must not count as a receipt.
     if (String(response.headers['content-type']).startsWith('text/html')) {
@@ -60,16 +59,38 @@ async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   }
 }
 
+/** Photos take minutes on a slow network, so an upload times out only once it stops progressing. */
+async function sendUpload<Body>(config: AxiosRequestConfig): Promise<Body> {
+  const abortController = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const restartTimeout = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  };
+
+  restartTimeout();
+  return sendRequest<Body>({
+    ...config,
+    // Without this type, axios labels FormData as URL-encoded on Android, and the upload fails.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: 0,
+    signal: abortController.signal,
+    onUploadProgress: restartTimeout,
+  }).finally(() => clearTimeout(timer));
+}
+
+function sendBody<Body>(method: Method, url: string, data: unknown): Promise<Body> {
+  const config = { method, url, data };
+  return data instanceof FormData ? sendUpload(config) : sendRequest(config);
+}
+
 /** Each method resolves to the response body and rejects with an `ApiError`. */
 export const http = {
   get: <Body>(url: string, params?: object): Promise<Body> => sendRequest({ url, params }),
   getBlob: (url: string): Promise<Blob> => sendRequest({ url, responseType: 'blob' }),
-  post: <Body = void>(url: string, data?: unknown): Promise<Body> =>
-    sendRequest({ method: 'post', url, data }),
-  put: <Body = void>(url: string, data?: unknown): Promise<Body> =>
-    sendRequest({ method: 'put', url, data }),
-  patch: <Body = void>(url: string, data?: unknown): Promise<Body> =>
-    sendRequest({ method: 'patch', url, data }),
+  post: <Body = void>(url: string, data?: unknown): Promise<Body> => sendBody('post', url, data),
+  put: <Body = void>(url: string, data?: unknown): Promise<Body> => sendBody('put', url, data),
+  patch: <Body = void>(url: string, data?: unknown): Promise<Body> => sendBody('patch', url, data),
   delete: <Body = void>(url: string): Promise<Body> => sendRequest({ method: 'delete', url }),
 };
 

@@ -146,6 +146,20 @@ describe('the connection', () => {
     expect(await requestFavourites()).toMatchObject({ code: 'timeout' });
     expect(server.api.history.get.find(({ url }) => url === '/favourites')?.timeout).toBe(15_000);
   });
+
+  it('aborts an upload only after 15 s without progress', async () => {
+    const server = await launchAs('driver');
+    server.api.onPut('/driver/application').reply(() => new Promise(() => undefined));
+    void http.put('/driver/application', new FormData());
+    await advanceSeconds(14);
+    const { signal, onUploadProgress } = server.api.history.put[0]!;
+    onUploadProgress!({ loaded: 1000, bytes: 1000, lengthComputable: false });
+
+    await advanceSeconds(14);
+    expect(signal?.aborted).toBe(false);
+    await advanceSeconds(1);
+    expect(signal?.aborted).toBe(true);
+  });
 });
 
 describe('a trip', () => {
