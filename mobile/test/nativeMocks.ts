@@ -117,3 +117,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
+
+// react-native-drawer-layout reads InteractionManager at import, which logs a deprecation notice.
+jest.mock('react-native/Libraries/Utilities/warnOnce');

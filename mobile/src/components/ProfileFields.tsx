@@ -1,7 +1,7 @@
-import { getTextError, MAX_NAME_LENGTH, normalizePhone } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NAME_RULES, PHONE_RULES } from './fieldRules';
 import { FormField } from './FormField';
 
 export interface ProfileValues {
@@ -24,7 +24,7 @@ export function ProfileFields({ onSubmit }: ProfileFieldsProps): ReactElement {
         control={control}
         name="name"
         label={t('auth.profile.name')}
-        rules={{ validate: (name) => getTextError(name, { maxLength: MAX_NAME_LENGTH }) ?? true }}
+        rules={NAME_RULES}
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
@@ -36,7 +36,7 @@ export function ProfileFields({ onSubmit }: ProfileFieldsProps): ReactElement {
         name="phone"
         label={t('auth.profile.phone')}
         hint={t('auth.profile.phoneHint')}
-        rules={{ validate: (phone) => normalizePhone(phone) !== null || 'invalid_phone' }}
+        rules={PHONE_RULES}
         placeholder="+251 9…"
         autoComplete="tel"
         inputMode="tel"

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import * as Linking from 'expo-linking';
 import { getLanguage } from '../i18n';
 import { getServices } from '../services';
 

@@ -16,6 +16,7 @@ import { SignUpScreen } from '../screens/Auth/SignUpScreen';
 import { WEB_BASE_PATH } from '../settings';
 import { useSessionStore } from '../store/sessionStore';
 import { colors } from '../theme';
+import { driverLinkingScreens, DriverStack } from './DriverStack';
 import { passengerLinkingScreens, PassengerStack } from './PassengerStack';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
@@ -39,7 +40,7 @@ function createLinking(screens: PathConfigMap<ParamListBase>): LinkingOptions<Pa
 
 const ROLE_NAVIGATORS: Record<Role, RoleNavigator> = {
   passenger: { Stack: PassengerStack, linking: createLinking(passengerLinkingScreens) },
-  driver: { Stack: SettingsScreen, linking: createLinking({}) },
+  driver: { Stack: DriverStack, linking: createLinking(driverLinkingScreens) },
   operator: { Stack: SettingsScreen, linking: createLinking({}) },
 };
 

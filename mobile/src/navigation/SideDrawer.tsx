@@ -1,7 +1,7 @@
 import { getDriverRating } from '@adey/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Settings from 'lucide-react-native/icons/settings';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
@@ -28,16 +28,24 @@ interface DrawerItem {
 /** `navigation` and `children` come from a navigator's `layout` prop. */
 interface SideDrawerProps {
   items: DrawerItem[];
+  /** The drawer closes whenever this value changes. */
+  closeKey?: string;
   navigation: { navigate: (route: string) => void };
   children: ReactNode;
 }
 
-export function SideDrawer({ items, navigation, children }: SideDrawerProps): ReactElement {
+export function SideDrawer({
+  items,
+  closeKey,
+  navigation,
+  children,
+}: SideDrawerProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const controls = useMemo(() => ({ openDrawer: () => setIsOpen(true) }), []);
   const closeDrawer = (): void => setIsOpen(false);
   useHardwareBack(isOpen ? closeDrawer : undefined);
+  useEffect(() => setIsOpen(false), [closeKey]);
 
   function openRoute(route: string): void {
     closeDrawer();

@@ -23,6 +23,7 @@ export const common: typeof english = {
   loadFailed: 'መጫን አልተቻለም',
   connection: { offline: 'ግንኙነት የለም። እንደገና እየሞከርን ነው።' },
   crash: { title: 'ችግር ተፈጥሯል', message: 'መለያዎና ጉዞዎችዎ አልጠፉም። ገጹን እንደገና ይክፈቱ።' },
+  discard: { title: 'ሳያስቀምጡ መውጣት ይፈልጋሉ?', confirm: 'ለውጡን ይተዉ', cancel: 'ማስተካከል ይቀጥሉ' },
   roles: { passenger: 'ተሳፋሪ', driver: 'ሹፌር', operator: 'ኦፕሬተር' },
   rating: {
     new: 'አዲስ',

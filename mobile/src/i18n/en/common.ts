@@ -24,6 +24,7 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your account and trips are safe. Open the screen again.',
   },
+  discard: { title: 'Leave without saving?', confirm: 'Discard changes', cancel: 'Keep editing' },
   roles: { passenger: 'Passenger', driver: 'Driver', operator: 'Operator' },
   rating: {
     new: 'New',

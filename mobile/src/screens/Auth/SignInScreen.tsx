@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DaisyLogo } from '../../components/DaisyLogo';
+import { CONTACT_RULES } from '../../components/fieldRules';
 import { Column, Row } from '../../components/Flex';
 import { FormField } from '../../components/FormField';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
@@ -47,20 +48,18 @@ function ContactForm({ initialContact }: SignInScreenProps): ReactElement {
   const isSmsEnabled = usePublicConfig()?.smsEnabled ?? true;
   const form = useForm({ defaultValues: { contact: initialContact } });
 
-  const submitContact = form.handleSubmit(async (values) => {
-    const contact = normalizeContact(values.contact);
-    if (contact === null) {
-      form.setError('contact', { message: 'invalid_contact' });
-      return;
-    }
-    await startCodeRequest(contact).catch((error) => setFormErrors(form, error, 'contact'));
-  });
+  const submitContact = form.handleSubmit(({ contact }) =>
+    startCodeRequest(normalizeContact(contact) ?? contact).catch((error) =>
+      setFormErrors(form, error, 'contact'),
+    ),
+  );
 
   return (
     <Column>
       <FormField
         control={form.control}
         name="contact"
+        rules={CONTACT_RULES}
         label={t('auth.signIn.contact')}
         placeholder={isSmsEnabled ? '09…' : 'name@example.com'}
         // This keypad has digits, "+" and "@".

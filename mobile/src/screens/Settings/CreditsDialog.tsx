@@ -1,6 +1,6 @@
+import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
 import { MAPBOX_ATTRIBUTION, OPENSTREETMAP_ATTRIBUTION } from '../../settings';

@@ -10,6 +10,7 @@ import { FormError } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { PhotoPicker } from '../../components/PhotoPicker';
 import { ProfileFields, type ProfileValues } from '../../components/ProfileFields';
+import { useConfirmDiscard } from '../../components/useConfirmDiscard';
 import { useSaveProfilePhoto } from '../../hooks/useSaveProfilePhoto';
 import { i18n, setFormErrors } from '../../i18n';
 import { updateAccount } from '../../store/sessionStore';
@@ -81,6 +82,7 @@ export function ProfileForm({ user }: ProfileProps): ReactElement {
   const form = useForm<ProfileValues>({ defaultValues: { name: user.name, phone: user.phone } });
   const { isDirty, isSubmitting } = form.formState;
   const [hasSaved, setHasSaved] = useState(false);
+  useConfirmDiscard(isDirty);
 
   const submitProfile = form.handleSubmit(async (values) => {
     const hasNameChanged = normalizeText(values.name) !== user.name;
