@@ -2,7 +2,7 @@ import type { Car, Role, UserStatus } from '../account';
 import type { IsoTimestamp } from '../api';
 import type { LatLng } from '../geo';
 import type { LocalizedStop } from '../places';
-import type { TripActor, TripStatus } from '../trips';
+import type { TripActor, TripPoint, TripStatus } from '../trips';
 import { RIDE_CHECK_CAUSES, type RideCheckAnswer, type TripMessage, type TripParty } from './types';
 
 /** In descending order of urgency. */
@@ -101,7 +101,7 @@ export interface IncidentDetail extends OperatorIncident {
   } | null;
   car: Car | null;
   positionAt: IsoTimestamp | null;
-  track: LatLng[];
+  track: TripPoint[];
   timeline: TimelineEntry[];
 }
 

@@ -1,5 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../time';
 
+export const DEFAULT_EMERGENCY_NUMBERS = { police: '991', ambulance: '939', desk: null };
+
 export const SOS_ESCALATION_DELAY_MS = MINUTE_MS;
 export const MAX_INCIDENT_TEXT_LENGTH = 1000;
 export const MAX_OPEN_REPORTS = 10;

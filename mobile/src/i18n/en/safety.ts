@@ -1,3 +1,124 @@
-export const safety = {};
+export const safety = {
+  title: 'Safety',
+  sos: {
+    hold: 'Hold for SOS',
+    keepHolding: 'Keep holding',
+    hint: 'Alerts Adey and your trusted contacts silently. Nobody else in the car is told.',
+    sending: 'Sending your SOS',
+    queued: 'Your SOS is waiting for a connection',
+    queuedHint: 'Adey keeps trying until it gets through. An SMS or a call works without data.',
+    sendSms: 'Send it by SMS',
+    sent: 'SOS sent',
+    sentToDesk: 'The alarm is ringing at Adey’s desk.',
+    sentToContacts_one:
+      'The alarm is ringing at Adey’s desk. We are texting {{count}} trusted contact your live position.',
+    sentToContacts_other:
+      'The alarm is ringing at Adey’s desk. We are texting {{count}} trusted contacts your live position.',
+    taken: '{{name}} at Adey has your SOS',
+    takenHint: 'Keep Adey open, so that she can see where you are. She may call you.',
+    sms: {
+      headline: 'SOS: {{name}} needs help.',
+      plate: 'Adey car, plate {{plate}}.',
+      position: 'Position: {{coordinates}}',
+    },
+  },
+  calls: { police: 'Police {{phone}}', ambulance: 'Ambulance {{phone}}', desk: 'Adey desk' },
+  check: {
+    title: 'Are you all right?',
+    causes: {
+      long_stop: 'The car has not moved for a while.',
+      off_route: 'The car is heading away from the destination.',
+    },
+    yes: 'Yes, I’m fine',
+    no: 'No, I need help',
+    hint: 'Only Adey sees your answer. With no answer, we alert an operator.',
+    deskAlerted: 'Adey’s desk knows that you need help. An operator will call you.',
+  },
+  share: {
+    title: 'Share trip',
+    summary: 'Let someone follow the car',
+    hint: 'Anyone with this link sees the car, the driver’s first name and the plate until the trip ends.',
+    text: 'Follow my Adey trip: {{url}}',
+    send: 'Send the link',
+    stop: 'Stop sharing',
+    copied: 'Copied. Paste it into a message.',
+    failed: 'Sharing did not open. Select the link above and copy it.',
+  },
+  contacts: {
+    title: 'Trusted contacts',
+    summary: 'Choose who gets your SOS',
+    empty: 'No trusted contacts yet',
+    hint: 'Up to {{limit}} people get an SMS with your live position when you send an SOS.',
+    smsDisabled:
+      'Adey cannot send SMS at the moment. After an SOS, the app helps you text these people yourself.',
+    add: 'Add a contact',
+    name: 'Name',
+    phone: 'Phone number',
+    language: 'Language of their SMS',
+    night: 'Send every night trip',
+    nightHint:
+      'A night trip starts between 18:00 and 06:00. Adey sends up to {{limit}} trip texts a day for you. An SOS does not count toward them.',
+    remove: 'Remove {{name}}',
+    removeHint: 'This person will no longer get your SOS or your night trips.',
+  },
+  messages: {
+    open: 'Message',
+    unread: 'You have unread messages',
+    empty: 'Tap a phrase, and it arrives in the other person’s own language.',
+    callInstead: 'This passenger booked by phone and cannot read messages. Please call instead.',
+    write: 'Write a message',
+    send: 'Send',
+    from: { passenger: 'Message from the passenger', driver: 'Message from the driver' },
+    phrases: {
+      at_gate: 'I’m at the gate',
+      coming_out: 'I’m coming out',
+      please_wait: 'Please wait',
+      where_are_you: 'Where are you?',
+      on_my_way: 'I’m on my way',
+      i_am_here: 'I’m here',
+      in_traffic: 'I’m in traffic',
+      cannot_find_you: 'I can’t find you',
+    },
+  },
+  report: {
+    title: 'Report a problem',
+    summary: 'Tell Adey, or block this person',
+    hint: 'Only Adey’s operators read this.',
+    category: 'What happened?',
+    categoryRequired: 'Choose what happened.',
+    categories: {
+      lost_property: 'Lost property',
+      behaviour: 'Rude or threatening',
+      dangerous_driving: 'Dangerous driving',
+      wrong_person: 'Wrong person or car',
+      fare: 'Fare',
+      other: 'Something else',
+    },
+    details: 'Details (optional)',
+    submit: 'Send report',
+    sent: 'Report sent',
+    sentHint: 'An operator will read it and may call you.',
+  },
+  block: {
+    driver: 'Block this driver',
+    passenger: 'Block this passenger',
+    hint: 'Adey will never match you two again, and this cannot be undone. The other person is not told.',
+    confirm: 'Yes, block',
+    done: 'Blocked. You will not be matched again.',
+  },
+};
 
-export const safetyRefusals = {};
+export const safetyRefusals = {
+  trip_not_live: 'This is possible only while the trip is under way.',
+  trip_not_matched: 'This trip has no driver yet.',
+  booked_by_phone: 'This passenger booked by phone. Send a report, and an operator will handle it.',
+  report_window_closed: 'This trip ended more than 7 days ago. Please call Adey instead.',
+  report_limit_reached: 'You have several reports waiting. An operator will get to them first.',
+  contact_limit_reached: 'You can have five trusted contacts. Remove one first.',
+  message_limit_reached:
+    'You have sent the most messages that one trip allows. Please call instead.',
+  incident_taken: 'Another operator has already taken this incident.',
+  incident_closed: 'This incident is already closed.',
+  sms_limit_reached:
+    'You have reached today’s limit of trips for other people. Try again tomorrow.',
+};
