@@ -4,6 +4,7 @@ import type { Environment } from '../src/common/environment';
 import { DatabaseService } from '../src/database/database.service';
 import { createServer } from '../src/server';
 import { createDatabase } from './database';
+import { createDemoRouter, seedDemo, startDemo } from './demo';
 import { createDevRouter } from './dev-routes';
 import { Inbox } from './inbox';
 import { MovableClock } from './movable-clock';
@@ -23,8 +24,10 @@ function logNotification(userId: string, kind: string): void {
 
 export async function startDevServer(environment: Environment): Promise<DevServer> {
   const settings = createDevSettings(environment);
+  const hasDemo = environment.DEMO !== '0';
   await createDatabase(settings.databaseUrl);
   await claimDevDatabase(settings.databaseUrl);
+  if (hasDemo) await seedDemo(settings);
 
   const inbox = new Inbox();
   const clock = new MovableClock(systemClock);
@@ -37,9 +40,17 @@ export async function startDevServer(environment: Environment): Promise<DevServe
   await seedDevOperator(app.get(DatabaseService).db, clock.now());
   app.use('/dev', createDevRouter(app, inbox, clock));
   app.use('/dev/tiles', createTileRouter());
+  if (hasDemo) app.use('/dev', createDemoRouter(app));
   await app.listen(settings.port, settings.host);
   const url = await app.getUrl();
   if (!environment.PUBLIC_URL) Object.assign(settings, { publicUrl: url });
 
-  return { url, stop: () => app.close() };
+  const stopDemo = hasDemo ? await startDemo(app) : undefined;
+  return {
+    url,
+    stop: () => {
+      stopDemo?.();
+      return app.close();
+    },
+  };
 }

@@ -104,6 +104,7 @@ CREATE TABLE "trip_offers" (
 CREATE TABLE "outbox_messages" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "outbox_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid,
+	"mentioned_user_id" uuid,
 	"channel" "message_channel" NOT NULL,
 	"recipient" text NOT NULL,
 	"subject" text NOT NULL,

@@ -1,6 +1,6 @@
 import { addMs, DAY_MS, isPhoneContact, SECOND_MS } from '@adey/core';
 import { Injectable, Logger } from '@nestjs/common';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, or, sql } from 'drizzle-orm';
 import type { MailMessage } from '../common/adapters';
 import { Clock } from '../common/clock';
 import { SweeperService } from '../common/sweeper.service';
@@ -11,6 +11,8 @@ import { MessageSenderService } from './message-sender.service';
 export interface OutboxMessage extends MailMessage {
   /** The account whose deletion withdraws the message, if it is still unsent. */
   userId?: string;
+  /** Another account that the text names. Its deletion also withdraws the message. */
+  mentionedUserId?: string | null;
 }
 
 type Channel = OutboxRow['channel'];
@@ -45,29 +47,30 @@ export class OutboxService {
 
   /** An SMS is dropped when no gateway is configured. */
   async enqueueMessage(tx: Transaction, message: OutboxMessage): Promise<void> {
-    const { userId, to, subject, text } = message;
+    const { userId, mentionedUserId, to, subject, text } = message;
     if (!this.sender.canSendTo(to)) {
       this.logger.warn('An SMS was dropped because SMS_GATEWAY_URL is not set');
       return;
     }
     const channel = isPhoneContact(to) ? 'sms' : 'mail';
     const now = this.clock.now();
-    await tx.db
-      .insert(outboxMessages)
-      .values({
-        userId,
-        channel,
-        recipient: to,
-        subject,
-        text,
-        nextAttemptAt: now,
-        createdAt: now,
-      });
+    await tx.db.insert(outboxMessages).values({
+      userId,
+      mentionedUserId,
+      channel,
+      recipient: to,
+      subject,
+      text,
+      nextAttemptAt: now,
+      createdAt: now,
+    });
     tx.afterCommit(this.deliveryTriggers[channel]);
   }
 
   async deleteUserMessages(tx: Transaction, userId: string): Promise<void> {
-    await tx.db.delete(outboxMessages).where(eq(outboxMessages.userId, userId));
+    await tx.db
+      .delete(outboxMessages)
+      .where(or(eq(outboxMessages.userId, userId), eq(outboxMessages.mentionedUserId, userId)));
   }
 
   private async deliverBatch(channel: Channel): Promise<void> {

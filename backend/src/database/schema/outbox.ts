@@ -8,8 +8,8 @@ export const outboxMessages = pgTable(
   'outbox_messages',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    /** The account whose deletion withdraws the message. */
     userId: uuid(),
+    mentionedUserId: uuid(),
     channel: messageChannelEnum().notNull(),
     recipient: text().notNull(),
     subject: text().notNull(),
