@@ -119,6 +119,11 @@ function createRoutes(server: FakeServer): Record<string, RouteHandler> {
     'POST /trips/:id/rating': ({ id, body }) =>
       void server.trips.set(id, { ...server.trips.get(id)!, givenStars: body.stars }),
 
+    'GET /incidents/sos': () => ({ items: [] }),
+    'GET /trusted-contacts': () => ({ items: [] }),
+    'GET /trips/:id/messages': () => ({ items: [] }),
+    'GET /trips/:id/check': () => ({ check: null }),
+
     'GET /driver/application': () => buildDriverProfile(),
     'GET /driver/presence': () => server.getPresence(),
     'PUT /driver/presence': ({ body }) => {

@@ -9,8 +9,10 @@ export function playAudio(assetId: number, { loop }: { loop: boolean }): () => v
   // A browser refuses to play before the user has interacted with the page, as after a reload.
   const startPlayback = (): void => {
     audio.play().catch(() => {
-      const options = { once: true, signal: stopController.signal };
-      if (loop) document.addEventListener('pointerup', startPlayback, options);
+      if (!loop) return;
+      const options = { once: true, capture: true, signal: stopController.signal };
+      document.addEventListener('pointerup', startPlayback, options);
+      document.addEventListener('keydown', startPlayback, options);
     });
   };
   startPlayback();

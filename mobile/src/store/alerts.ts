@@ -1,18 +1,15 @@
 import { getStopAddress, type Offer, type Trip } from '@adey/core';
 
-import { isAppInForeground, onAppStateChange } from '../device/appState';
+import { onAppStateChange } from '../device/appState';
 import { localNotifications } from '../device/notifications';
-import { playChime, startOfferRing } from '../device/sounds';
+import { raiseAlert, shouldUseNotification } from '../device/raiseAlert';
+import { startOfferRing } from '../device/sounds';
 import { formatBirr, formatKm, getLanguage, i18n } from '../i18n';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
 import { useOfferStore } from './offerStore';
 import { onTripChange, useTripStore } from './tripStore';
 
 type TripAlert = 'arrived' | 'noDriver' | 'cancelled' | 'released';
-
-function shouldUseNotification(): boolean {
-  return localNotifications.isSupported && !isAppInForeground();
-}
 
 function startOfferAlert({ id, pickup, pickupKm, estFare }: Offer): Unsubscribe {
   if (!shouldUseNotification()) return startOfferRing();
@@ -28,11 +25,8 @@ function startOfferAlert({ id, pickup, pickupKm, estFare }: Offer): Unsubscribe 
 }
 
 function raiseTripAlert(tripId: string, alert: TripAlert, plate = ''): void {
-  if (!shouldUseNotification()) return playChime();
-
-  void localNotifications.show({
+  raiseAlert({
     id: tripId,
-    channel: 'trips',
     title: i18n.t(`background.${alert}.title`),
     body: i18n.t(`background.${alert}.body`, { plate }),
   });

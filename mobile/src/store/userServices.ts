@@ -13,7 +13,9 @@ import { startPresenceSync } from './presenceActions';
 import { usePresenceStore } from './presenceStore';
 import { useQueueStore } from './queueStore';
 import { startClaimReminders } from './reminders';
+import { startSafetyAlerts } from './safetyStore';
 import { useSessionStore } from './sessionStore';
+import { startSosSync, useSosStore } from './sosStore';
 import { startTripPositionSync } from './tripPositionStore';
 import { useTripStore } from './tripStore';
 import { startTripSync } from './tripSync';
@@ -24,10 +26,12 @@ export interface UserServices {
   stop: Unsubscribe;
 }
 
+const TRIP_PARTY_SERVICES = [startTripSync, startSosSync, startSafetyAlerts];
+
 const SERVICES_BY_ROLE: Record<Role, (() => Unsubscribe)[]> = {
-  passenger: [startTripSync, startTripPositionSync, startPassengerAlerts],
+  passenger: [...TRIP_PARTY_SERVICES, startTripPositionSync, startPassengerAlerts],
   driver: [
-    startTripSync,
+    ...TRIP_PARTY_SERVICES,
     startPresenceSync,
     startOfferSync,
     startDriverReporting,
@@ -55,6 +59,7 @@ export function startUserServices({ id, role }: User): UserServices {
       isLoaded,
     })),
     persistStore(useQueueStore, `${id}.queue`),
+    persistStore(useSosStore, `${id}.sos`),
     persistStore(usePresenceStore, `${id}.presence`, ({ isOnline }) => ({ isOnline })),
   ];
   let isStopped = false;
