@@ -2,7 +2,7 @@ import type { Clock } from '../common/clock';
 
 /** Shares one result of `loadValue` among all callers for `maxAgeMs`. A failure is not kept. */
 export class ExpiringValue<Value> {
-  private entry?: { value: Promise<Value>; expiresAtMs: number };
+  private entry?: { value: Promise<Value>; loadedAtMs: number };
 
   constructor(
     private readonly clock: Clock,
@@ -12,8 +12,9 @@ export class ExpiringValue<Value> {
 
   getValue(): Promise<Value> {
     const nowMs = this.clock.now().getTime();
-    if (!this.entry || this.entry.expiresAtMs <= nowMs) {
-      this.entry = { value: this.loadValue(), expiresAtMs: nowMs + this.maxAgeMs };
+    // The absolute difference also expires the entry when the clock is set back.
+    if (!this.entry || Math.abs(nowMs - this.entry.loadedAtMs) >= this.maxAgeMs) {
+      this.entry = { value: this.loadValue(), loadedAtMs: nowMs };
       this.entry.value.catch(() => {
         this.entry = undefined;
       });

@@ -12,7 +12,9 @@ import { DeskEventsService } from './desk-events.service';
 import { FareSettingsController } from './fare-settings.controller';
 import { FareSettingsService } from './fare-settings.service';
 import { FleetService } from './fleet.service';
+import { LiveDeskController } from './live-desk.controller';
 import { OperatorTripsController } from './operator-trips.controller';
+import { OverviewService } from './overview.service';
 import { PeopleController } from './people.controller';
 import { PeopleService } from './people.service';
 import { TripCorrectionService } from './trip-correction.service';
@@ -35,6 +37,7 @@ import { UserActionsService } from './user-actions.service';
   controllers: [
     AuditLogController,
     FareSettingsController,
+    LiveDeskController,
     OperatorTripsController,
     PeopleController,
     TripCorrectionsController,
@@ -45,6 +48,7 @@ import { UserActionsService } from './user-actions.service';
     DeskEventsService,
     FareSettingsService,
     FleetService,
+    OverviewService,
     PeopleService,
     TripCorrectionService,
     TripDetailService,

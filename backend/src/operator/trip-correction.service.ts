@@ -147,7 +147,8 @@ export class TripCorrectionService {
     const { passenger, driver } = await loadTripDetails(tx.db, trip);
     const recipients = [
       { user: passenger, to: passenger.role === 'operator' ? null : passenger.authSubject },
-      { user: passenger, to: trip.riderPhone },
+      // RiderAlertsService texts the rider about every change before the pickup.
+      { user: passenger, to: trip.startedAt && trip.riderPhone },
       { user: driver, to: driver?.authSubject },
     ];
     for (const { user, to } of recipients) {

@@ -1,10 +1,11 @@
-import { getTextError, MAX_REASON_LENGTH } from '@adey/core';
+import { MAX_REASON_LENGTH } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { setFormErrors } from '../../i18n';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
+import { createTextRules } from '../fieldRules';
 import { FormError, FormField } from '../FormField';
 
 interface ReasonDialogProps {
@@ -16,9 +17,7 @@ interface ReasonDialogProps {
   onClose: () => void;
 }
 
-export const REASON_RULES = {
-  validate: (reason: string) => getTextError(reason, { maxLength: MAX_REASON_LENGTH }) ?? true,
-};
+export const REASON_RULES = createTextRules({ maxLength: MAX_REASON_LENGTH });
 
 /** Asks for the reason of an action. Open while mounted, and closes once `onSubmit` succeeds. */
 export function ReasonDialog({

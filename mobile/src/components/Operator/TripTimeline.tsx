@@ -25,7 +25,7 @@ interface TimelineEvent {
   details: (string | null)[];
 }
 
-function formatReason(reason: string): string {
+export function formatReason(reason: string): string {
   const reasonCode = DRIVER_CANCEL_REASONS.find((code) => code === reason);
   return reasonCode ? i18n.t(`operator.trip.reasons.${reasonCode}`) : reason;
 }

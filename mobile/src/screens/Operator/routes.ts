@@ -25,6 +25,7 @@ export type OperatorParamList = {
   PastTrips: PastTripFilter | undefined;
   Reports: { from?: IsoDay; to?: IsoDay } | undefined;
   Places: { q?: string } | undefined;
+  PlaceEditor: { placeId?: string } | undefined;
   FareSettings: undefined;
   Operators: undefined;
   AuditLog: { category?: AuditCategory } | undefined;

@@ -1,0 +1,1 @@
+export const RATE_NAMES = ['base', 'perKm', 'perMin', 'minimum'] as const;
