@@ -1,7 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 module.exports = function createMetroConfig(projectDirectory) {
-  const config = getDefaultConfig(projectDirectory);
+  const config = getSentryExpoConfig(projectDirectory, { includeWebReplay: false });
   config.resolver.assetExts.push('woff2');
   return config;
 };

@@ -1,4 +1,4 @@
-import { getDistanceKm, isInsideServiceArea, type LatLng } from '@adey/core';
+import { getDistanceKm, isInsideServiceArea, moveToward, type LatLng } from '@adey/core';
 import { create } from 'zustand';
 import type { Fix, LocationSource } from '../src/location/locationSource';
 import { createUserStorage } from '../src/storage/userStorage';
@@ -25,14 +25,10 @@ export function moveSimulatedFix(target: LatLng, stepKm: number): boolean {
   const { fix: current } = useSimulatedLocation.getState();
   if (!current) return true;
 
-  const fraction = Math.min(1, stepKm / getDistanceKm(current, target));
-  const latDelta = (target.lat - current.lat) * fraction;
-  const lngDelta = (target.lng - current.lng) * fraction;
-  const heading = Math.round((Math.atan2(lngDelta, latDelta) * 180) / Math.PI + 360) % 360;
-  const fix = { ...current, lat: current.lat + latDelta, lng: current.lng + lngDelta, heading };
+  const fix = { ...current, ...moveToward(current, target, stepKm) };
   useSimulatedLocation.setState({ fix });
   void fixStorage.write(fix);
-  return fraction === 1;
+  return getDistanceKm(current, target) <= stepKm;
 }
 
 /**

@@ -16,9 +16,9 @@ import { SignUpScreen } from '../screens/Auth/SignUpScreen';
 import { WEB_BASE_PATH } from '../settings';
 import { useSessionStore } from '../store/sessionStore';
 import { colors } from '../theme';
+import { operatorLinkingScreens, OperatorStack } from './OperatorStack';
 import { driverLinkingScreens, DriverStack } from './DriverStack';
 import { passengerLinkingScreens, PassengerStack } from './PassengerStack';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
 interface RoleNavigator {
   Stack: ComponentType;
@@ -41,7 +41,7 @@ function createLinking(screens: PathConfigMap<ParamListBase>): LinkingOptions<Pa
 const ROLE_NAVIGATORS: Record<Role, RoleNavigator> = {
   passenger: { Stack: PassengerStack, linking: createLinking(passengerLinkingScreens) },
   driver: { Stack: DriverStack, linking: createLinking(driverLinkingScreens) },
-  operator: { Stack: SettingsScreen, linking: createLinking({}) },
+  operator: { Stack: OperatorStack, linking: createLinking(operatorLinkingScreens) },
 };
 
 export function RootNavigator(): ReactElement {

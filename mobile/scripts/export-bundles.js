@@ -1,0 +1,32 @@
+// Usage: node scripts/export-bundles.js <web|android|ios|all> <output directory>
+const { spawnSync } = require('node:child_process');
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const [platform, outputDirectory] = process.argv.slice(2);
+const rootEnvFile = path.join(__dirname, '../../.env');
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeArguments =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+// The server and the web app that it serves share one settings file.
+if (existsSync(rootEnvFile)) process.loadEnvFile(rootEnvFile);
+
+const { status } = spawnSync(
+  process.execPath,
+  [
+    require.resolve('expo/bin/cli'),
+    'export',
+    '--platform',
+    platform,
+    '--output-dir',
+    outputDirectory,
+    ...bytecodeArguments,
+  ],
+  {
+    cwd: path.join(__dirname, '..'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    stdio: 'inherit',
+  },
+);
+process.exitCode = status ?? 1;
