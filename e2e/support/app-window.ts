@@ -49,6 +49,7 @@ export async function openAppWindow(
   const proxy = new AppProxy(apiUrl);
   await proxy.start();
   const appUrl = `${proxy.url}/app/`;
+  const isAppUrl = (url: URL): boolean => `${url.origin}${url.pathname}/`.startsWith(appUrl);
   const localStorage = person ? [{ name: TOKEN_STORAGE_KEY, value: person.token }] : [];
   const context = await browser.newContext({
     baseURL: appUrl,
@@ -73,7 +74,7 @@ export async function openAppWindow(
       proxy.disconnect();
       if (!reportOffline) return;
       // A phone has the app installed, so its files bypass the browser's offline mode.
-      await context.route(`${appUrl}**`, async (route) =>
+      await context.route(isAppUrl, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
       await context.setOffline(true);
@@ -83,7 +84,7 @@ export async function openAppWindow(
       await context.setOffline(false);
     },
     async syncClock() {
-      if (!proxy.isConnected || page.isClosed() || !page.url().startsWith(appUrl)) return;
+      if (!proxy.isConnected || page.isClosed() || !isAppUrl(new URL(page.url()))) return;
       // The app requests /health whenever it returns to the foreground.
       const [request] = await Promise.all([
         page.waitForRequest(`${proxy.url}/health`),
