@@ -2,6 +2,6 @@ export { CityMap } from './CityMap';
 export { DotLayer } from './DotLayer';
 export * from './lines';
 export { MapCamera } from './MapCamera';
-export { MapCard } from './MapCard';
+export { LARGE_MAP_CARD_HEIGHT, MapCard } from './MapCard';
 export * from './markers';
 export type { MapDot } from './types';

@@ -1,8 +1,9 @@
-import { getTextError, MAX_FAVOURITE_LABEL_LENGTH } from '@adey/core';
+import { MAX_FAVOURITE_LABEL_LENGTH } from '@adey/core';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../Chip';
+import { createTextRules } from '../fieldRules';
 import { Row } from '../Flex';
 import { FormField } from '../FormField';
 import { SUGGESTED_LABELS } from './favouriteIcons';
@@ -11,7 +12,7 @@ interface FavouriteLabelFieldProps {
   form: UseFormReturn<{ label: string }>;
 }
 
-const LABEL_LIMITS = { maxLength: MAX_FAVOURITE_LABEL_LENGTH };
+const LABEL_RULES = createTextRules({ maxLength: MAX_FAVOURITE_LABEL_LENGTH });
 
 export function FavouriteLabelField({ form }: FavouriteLabelFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function FavouriteLabelField({ form }: FavouriteLabelFieldProps): ReactEl
         control={form.control}
         name="label"
         label={t('passenger.favourites.label')}
-        rules={{ validate: (label) => getTextError(label, LABEL_LIMITS) ?? true }}
+        rules={LABEL_RULES}
       />
       <Row gap="sm" wrap>
         {SUGGESTED_LABELS.map(({ key, icon }) => (

@@ -1,4 +1,4 @@
-import { countCharacters, getTextError, MAX_RATING_COMMENT_LENGTH } from '@adey/core';
+import { countCharacters, MAX_RATING_COMMENT_LENGTH } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { setFormErrors } from '../../i18n';
 import { rateTrip } from '../../store/tripActions';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { createTextRules } from '../fieldRules';
 import { Column } from '../Flex';
 import { FormError, FormField } from '../FormField';
 import { StarInput } from '../StarInput';
@@ -20,7 +21,7 @@ interface RatingFormProps {
   onDone?: () => void;
 }
 
-const COMMENT_LIMITS = { minLength: 0, maxLength: MAX_RATING_COMMENT_LENGTH };
+const COMMENT_RULES = createTextRules({ minLength: 0, maxLength: MAX_RATING_COMMENT_LENGTH });
 
 export function RatingForm({
   tripId,
@@ -64,7 +65,7 @@ export function RatingForm({
           label={t('trip.rating.comment')}
           hint={`${countCharacters(form.watch('comment'))} / ${MAX_RATING_COMMENT_LENGTH}`}
           multiline
-          rules={{ validate: (comment) => getTextError(comment, COMMENT_LIMITS) ?? true }}
+          rules={COMMENT_RULES}
         />
       )}
       <FormError control={form.control} />

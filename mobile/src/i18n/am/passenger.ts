@@ -101,7 +101,7 @@ export const passenger: typeof english = {
     unclaimed: 'ሹፌር ገና አልተመደበም',
     lateCancel: 'ዘግይቶ የተሰረዘ',
     rate: 'ደረጃ ይስጡ',
-    empty: 'ገና ያለፈ ጉዞ የለም',
+    empty: 'ገና ጉዞ የለም',
     emptyHint: 'እያንዳንዱ ጉዞ ከመስመሩና ከክፍያው ጋር እዚህ ይታያል።',
     detail: 'የጉዞ ዝርዝር',
   },

@@ -102,7 +102,7 @@ export const passenger = {
     unclaimed: 'No driver yet',
     lateCancel: 'Late cancellation',
     rate: 'Rate',
-    empty: 'No past trips yet',
+    empty: 'No trips yet',
     emptyHint: 'Each ride appears here with its route and fare.',
     detail: 'Trip details',
   },

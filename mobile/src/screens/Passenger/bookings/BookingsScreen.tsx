@@ -30,6 +30,7 @@ export function BookingsScreen({ navigation }: PassengerScreenProps<'Bookings'>)
   const liveTrips = useCurrentTrips().filter(isTripLive);
   const upcomingTrips = useUpcomingTrips();
   const pastTrips = usePastTrips();
+  const hasOpenTrips = liveTrips.length + upcomingTrips.length > 0;
 
   function showLiveTrip(tripId: string): void {
     selectTrip(tripId);
@@ -63,17 +64,21 @@ export function BookingsScreen({ navigation }: PassengerScreenProps<'Bookings'>)
         )}
         ListHeaderComponent={header}
         emptyState={
-          <EmptyState
-            icon={Route}
-            title={t('passenger.bookings.empty')}
-            message={t('passenger.bookings.emptyHint')}
-          >
-            <Button
-              size="small"
-              label={t('passenger.home.title')}
-              onPress={() => navigation.popTo('Home')}
-            />
-          </EmptyState>
+          hasOpenTrips ? (
+            <></>
+          ) : (
+            <EmptyState
+              icon={Route}
+              title={t('passenger.bookings.empty')}
+              message={t('passenger.bookings.emptyHint')}
+            >
+              <Button
+                size="small"
+                label={t('passenger.home.title')}
+                onPress={() => navigation.popTo('Home')}
+              />
+            </EmptyState>
+          )
         }
       />
     </Screen>

@@ -12,9 +12,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { DriverDetails } from '../../../components/Passenger/DriverDetails';
 import { RatingLabel } from '../../../components/RatingLabel';
+import { ReportProblemButton } from '../../../components/Safety/ReportProblemButton';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback } from '../../../components/States';
 import {
+  canRateTrip,
   FareBreakdown,
   RatingForm,
   StopsCard,
@@ -24,7 +26,6 @@ import {
 import { usePastTrip, useRecordedTrack } from '../../../hooks/usePastTrip';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { copyTripToBooking } from '../../../store/bookingStore';
-import { canRateTrip } from '../canRateTrip';
 import { usePassengerNavigation, type PassengerScreenProps } from '../routes';
 import { getCancellationMessage } from '../tripMessages';
 
@@ -91,6 +92,7 @@ function PastTripDetails({ trip }: { trip: Trip }): ReactElement {
         label={t('passenger.trip.bookAgain')}
         onPress={bookAgain}
       />
+      <ReportProblemButton trip={trip} />
     </>
   );
 }

@@ -5,10 +5,9 @@ import { Badge } from '../../../components/Badge';
 import { BirrAmount } from '../../../components/Figure';
 import { Column } from '../../../components/Flex';
 import { ListRow } from '../../../components/ListRow';
-import { TripStatusBadge } from '../../../components/Trip';
+import { canRateTrip, TripStatusBadge } from '../../../components/Trip';
 import { useStopFormat } from '../../../hooks/useStopFormat';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { canRateTrip } from '../canRateTrip';
 
 interface TripRowProps {
   trip: Trip;

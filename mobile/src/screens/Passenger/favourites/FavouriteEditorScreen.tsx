@@ -1,5 +1,5 @@
 import { isInsideServiceArea, type Favourite, type LatLng, type Stop } from '@adey/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -7,6 +7,7 @@ import { FormError } from '../../../components/FormField';
 import { FavouriteLabelField } from '../../../components/Passenger/FavouriteLabelField';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback } from '../../../components/States';
+import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { addFavourite, editFavourite, useFavourites } from '../../../hooks/useFavourites';
 import { createUnnamedStop } from '../../../hooks/useOwnStop';
 import { useReverseGeocode } from '../../../hooks/usePlaces';
@@ -29,7 +30,14 @@ function FavouriteEditor({ favourite, onClose }: FavouriteEditorProps): ReactEle
   const stop = tappedPoint
     ? (tappedStop ?? createUnnamedStop(tappedPoint, 'passenger.pin.unnamed'))
     : searchedStop;
-  const { isSubmitted, isSubmitting } = form.formState;
+  const [isSaved, setIsSaved] = useState(false);
+  const { isDirty, isSubmitted, isSubmitting } = form.formState;
+
+  useConfirmDiscard(!isSaved && (isDirty || stop?.address !== favourite?.address));
+  // Closes in an effect, after the render that turns the discard confirmation off.
+  useEffect(() => {
+    if (isSaved) onClose();
+  }, [isSaved, onClose]);
 
   function getPlaceError(): string | undefined {
     if (stop) return isInsideServiceArea(stop) ? undefined : 'outside_service_area';
@@ -46,7 +54,10 @@ function FavouriteEditor({ favourite, onClose }: FavouriteEditorProps): ReactEle
     const request = favourite
       ? editFavourite(favourite.id, label, stop)
       : addFavourite(label, stop);
-    await request.then(onClose, (error: unknown) => setFormErrors(form, error));
+    await request.then(
+      () => setIsSaved(true),
+      (error: unknown) => setFormErrors(form, error),
+    );
   });
 
   return (
@@ -94,7 +105,7 @@ export function FavouriteEditorScreen({
   return (
     <FavouriteEditor
       favourite={query.data?.find(({ id }) => id === favouriteId)}
-      onClose={() => navigation.goBack()}
+      onClose={navigation.goBack}
     />
   );
 }

@@ -6,7 +6,13 @@ import { CityMap } from '../../../components/Map';
 import { LoadingState } from '../../../components/States';
 import { useLocationPermission, useWatchOwnPosition } from '../../../hooks/useOwnPosition';
 import { useAreTripsLoaded, useCurrentTrip } from '../../../hooks/useTrips';
-import { persistBooking, setBookingStep, useBookingStore } from '../../../store/bookingStore';
+import {
+  clearPickup,
+  openSearch,
+  persistBooking,
+  setBookingStep,
+  useBookingStore,
+} from '../../../store/bookingStore';
 import { requestLocationPermission } from '../../../store/positionStore';
 import { colors } from '../../../theme';
 import { BookingLayers } from './booking/BookingLayers';
@@ -25,9 +31,15 @@ interface Scene {
   overlay: ReactElement;
   topBarHeight: number;
   onCenterChange?: (center: LatLng) => void;
+  onRecenter?: () => void;
 }
 
 const TOP_BAR_HEIGHTS = { buttons: 64, withChips: 112, withCardAndChips: 240 };
+
+async function resetPickupToOwnPosition(): Promise<void> {
+  if ((await requestLocationPermission()) === 'granted') clearPickup();
+  else openSearch('pickup');
+}
 
 function useScene(onHeightChange: (height: number) => void): Scene {
   const step = useBookingStore((state) => state.step);
@@ -76,6 +88,7 @@ function useScene(onHeightChange: (height: number) => void): Scene {
     layers: <IdleLayers />,
     overlay: <IdleOverlay onHeightChange={onHeightChange} />,
     topBarHeight: TOP_BAR_HEIGHTS.withCardAndChips,
+    onRecenter: resetPickupToOwnPosition,
   };
 }
 
@@ -93,7 +106,7 @@ function useBookingPersistence(): boolean {
 export function HomeScreen(): ReactElement {
   const safeAreaInsets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { layers, overlay, topBarHeight, onCenterChange } = useScene(setSheetHeight);
+  const { layers, overlay, topBarHeight, ...mapHandlers } = useScene(setSheetHeight);
   const isBookingRestored = useBookingPersistence();
   const areTripsLoaded = useAreTripsLoaded();
   const permission = useLocationPermission();
@@ -108,7 +121,7 @@ export function HomeScreen(): ReactElement {
     <View style={styles.screen}>
       <CityMap
         insets={{ top: safeAreaInsets.top + topBarHeight, bottom: sheetHeight }}
-        onCenterChange={onCenterChange}
+        {...mapHandlers}
       >
         {layers}
       </CityMap>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { MapTopBar } from '../../../components/MapTopBar';
+import { SafetyButton } from '../../../components/Safety/SafetyButton';
 
 interface HomeTopBarProps {
   /** Replaces the menu button with a back button. */
@@ -16,5 +17,9 @@ export function HomeTopBar({ onBack, children }: HomeTopBarProps): ReactElement 
     <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => onBack()} />
   );
 
-  return <MapTopBar left={backButton}>{children}</MapTopBar>;
+  return (
+    <MapTopBar left={backButton} right={<SafetyButton />}>
+      {children}
+    </MapTopBar>
+  );
 }

@@ -1,9 +1,10 @@
-import { countCharacters, getTextError, MAX_NOTE_LENGTH, normalizeText } from '@adey/core';
+import { countCharacters, MAX_NOTE_LENGTH, normalizeText } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { Dialog } from '../../../../components/Dialog';
+import { createTextRules } from '../../../../components/fieldRules';
 import { FormField } from '../../../../components/FormField';
 import { setBookingOptions } from '../../../../store/bookingStore';
 
@@ -12,7 +13,7 @@ interface NoteDialogProps {
   onClose: () => void;
 }
 
-const NOTE_LIMITS = { minLength: 0, maxLength: MAX_NOTE_LENGTH };
+const NOTE_RULES = createTextRules({ minLength: 0, maxLength: MAX_NOTE_LENGTH });
 
 export function NoteDialog({ note, onClose }: NoteDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function NoteDialog({ note, onClose }: NoteDialogProps): ReactElement {
         label={t('passenger.booking.noteLabel')}
         placeholder={t('passenger.booking.notePlaceholder')}
         hint={`${countCharacters(form.watch('note'))} / ${MAX_NOTE_LENGTH}`}
-        rules={{ validate: (text) => getTextError(text, NOTE_LIMITS) ?? true }}
+        rules={NOTE_RULES}
         autoFocus
         multiline
       />

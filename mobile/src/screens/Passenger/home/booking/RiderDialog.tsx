@@ -1,15 +1,10 @@
-import {
-  getTextError,
-  MAX_NAME_LENGTH,
-  normalizePhone,
-  normalizeText,
-  type Rider,
-} from '@adey/core';
+import { normalizeText, type Rider } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { Dialog } from '../../../../components/Dialog';
+import { NAME_RULES, PHONE_RULES } from '../../../../components/fieldRules';
 import { FormField } from '../../../../components/FormField';
 import { usePublicConfig } from '../../../../hooks/usePublicConfig';
 import { setBookingOptions } from '../../../../store/bookingStore';
@@ -45,7 +40,7 @@ export function RiderDialog({ rider, onClose }: RiderDialogProps): ReactElement 
         control={form.control}
         name="name"
         label={t('passenger.booking.riderName')}
-        rules={{ validate: (name) => getTextError(name, { maxLength: MAX_NAME_LENGTH }) ?? true }}
+        rules={NAME_RULES}
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('phone')}
@@ -54,7 +49,7 @@ export function RiderDialog({ rider, onClose }: RiderDialogProps): ReactElement 
         control={form.control}
         name="phone"
         label={t('passenger.booking.riderPhone')}
-        rules={{ validate: (phone) => normalizePhone(phone) !== null || 'invalid_phone' }}
+        rules={PHONE_RULES}
         inputMode="tel"
         onSubmitEditing={saveRider}
       />

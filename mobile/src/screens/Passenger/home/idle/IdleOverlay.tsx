@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../../components/AppText';
 import { Row } from '../../../../components/Flex';
-import { StopRows } from '../../../../components/Trip/StopRows';
+import { StopRows } from '../../../../components/Trip';
 import { useOwnStop } from '../../../../hooks/useOwnStop';
 import { usePastTrips } from '../../../../hooks/usePastTrips';
 import { useStopFormat } from '../../../../hooks/useStopFormat';

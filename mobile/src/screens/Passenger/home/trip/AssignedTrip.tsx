@@ -13,6 +13,8 @@ import { Column, Row } from '../../../../components/Flex';
 import { ErrorNotice } from '../../../../components/Notice';
 import { DriverDetails } from '../../../../components/Passenger/DriverDetails';
 import { EstimateRow } from '../../../../components/Passenger/EstimateRow';
+import { MessageButton } from '../../../../components/Safety/MessageButton';
+import { ShareTripButton } from '../../../../components/Safety/ShareTripButton';
 import { callPhone } from '../../../../device/links';
 import { useStopFormat } from '../../../../hooks/useStopFormat';
 import { useDriverEta } from '../../../../hooks/useTripPosition';
@@ -81,6 +83,8 @@ export function AssignedTrip({ trip, status }: AssignedTripProps): ReactElement 
         {phone !== undefined && (
           <ActionTile icon={Phone} label={t('common.call')} onPress={() => callPhone(phone)} />
         )}
+        <MessageButton trip={trip} />
+        <ShareTripButton trip={trip} />
         {isBeforePickup && (
           <ActionTile
             icon={X}

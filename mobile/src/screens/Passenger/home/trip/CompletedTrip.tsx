@@ -6,10 +6,10 @@ import { Button } from '../../../../components/Button';
 import { BirrAmount } from '../../../../components/Figure';
 import { Column, Row } from '../../../../components/Flex';
 import { Notice } from '../../../../components/Notice';
-import { FareBreakdown, RatingForm } from '../../../../components/Trip';
+import { ReportProblemButton } from '../../../../components/Safety/ReportProblemButton';
+import { canRateTrip, FareBreakdown, RatingForm } from '../../../../components/Trip';
 import { useStopFormat } from '../../../../hooks/useStopFormat';
 import { dismissTrip } from '../../../../store/tripStore';
-import { canRateTrip } from '../../canRateTrip';
 
 interface CompletedTripProps {
   trip: Trip;
@@ -45,6 +45,7 @@ export function CompletedTrip({ trip }: CompletedTripProps): ReactElement {
       ) : (
         <Button label={t('common.done')} onPress={closeTrip} />
       )}
+      <ReportProblemButton trip={trip} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import {
   RouteLine,
   TrackLine,
 } from '../../../../components/Map';
-import { TripTrackLayers } from '../../../../components/Trip/TripTrackMap';
+import { TripTrackLayers } from '../../../../components/Trip';
 import { useRecordedTrack } from '../../../../hooks/usePastTrip';
 import { useDriverPosition, useTripTrack } from '../../../../hooks/useTripPosition';
 import { BookingLayers } from '../booking/BookingLayers';
