@@ -3,6 +3,7 @@ CREATE TYPE "public"."incident_outcome" AS ENUM('everyone_safe', 'false_alarm', 
 CREATE TYPE "public"."report_category" AS ENUM('lost_property', 'behaviour', 'dangerous_driving', 'wrong_person', 'fare', 'other');--> statement-breakpoint
 CREATE TYPE "public"."offer_response" AS ENUM('pending', 'accepted', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."message_channel" AS ENUM('sms', 'mail');--> statement-breakpoint
+CREATE TYPE "public"."place_kind" AS ENUM('neighbourhood', 'square', 'rail_station', 'bus_station', 'airport', 'hospital', 'university', 'school', 'hotel', 'mall', 'market', 'church', 'mosque', 'condominium', 'embassy', 'office', 'bank', 'landmark', 'town', 'other');--> statement-breakpoint
 CREATE TYPE "public"."offline_reason" AS ENUM('missed_offers', 'not_eligible');--> statement-breakpoint
 CREATE TYPE "public"."ride_check_answer" AS ENUM('ok', 'not_ok');--> statement-breakpoint
 CREATE TYPE "public"."ride_check_cause" AS ENUM('long_stop', 'off_route');--> statement-breakpoint
@@ -112,6 +113,18 @@ CREATE TABLE "outbox_messages" (
 	"attempt_count" smallint DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"revision" serial NOT NULL,
+	"name" text NOT NULL,
+	"name_am" text NOT NULL,
+	"alt_names" text[] NOT NULL,
+	"kind" "place_kind" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "driver_presence" (
@@ -337,6 +350,7 @@ CREATE UNIQUE INDEX "trip_offers_one_pending_per_trip" ON "trip_offers" USING bt
 CREATE UNIQUE INDEX "trip_offers_one_pending_per_driver" ON "trip_offers" USING btree ("driver_id") WHERE response = 'pending';--> statement-breakpoint
 CREATE INDEX "trip_offers_by_trip" ON "trip_offers" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "outbox_messages_by_due_time" ON "outbox_messages" USING btree ("channel","next_attempt_at");--> statement-breakpoint
+CREATE INDEX "places_by_revision" ON "places" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "driver_presence_free_by_cell" ON "driver_presence" USING btree ("grid_cell") WHERE online and not busy;--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_one_per_trip_and_rater" ON "ratings" USING btree ("trip_id","from_user");--> statement-breakpoint
 CREATE INDEX "ratings_by_recipient" ON "ratings" USING btree ("to_user","created_at");--> statement-breakpoint

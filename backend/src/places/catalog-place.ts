@@ -8,8 +8,25 @@ export type Prominence = 'famous' | 'known' | 'local';
 
 export interface CatalogPlace extends PlaceDetails {
   id: string;
+  /** 0 until an operator changes the place. */
+  revision: number;
   areaId: AreaId;
   prominence: Prominence;
+}
+
+export function isBundled({ prominence }: CatalogPlace): boolean {
+  return prominence !== 'local';
+}
+
+export function toPlaceDetails({
+  name,
+  nameAm,
+  altNames,
+  kind,
+  lat,
+  lng,
+}: PlaceDetails): PlaceDetails {
+  return { name, nameAm, altNames, kind, lat, lng };
 }
 
 export function listNames({ name, nameAm, altNames }: PlaceDetails): string[] {

@@ -1,37 +1,26 @@
-import { getDistanceKm, KM_PER_DEGREE, type LatLng } from '@adey/core';
+import type { LatLng } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import type { CatalogPlace } from './catalog-place';
+import { isBundled, type CatalogPlace } from './catalog-place';
 import { BUNDLED_PLACES } from './data';
+import { filterNearbyPlaces, type NearbyPlace } from './nearby-places';
 import { PlaceSearch } from './search/place-search';
-
-export interface NearbyPlace {
-  place: CatalogPlace;
-  distanceKm: number;
-}
-
-/** Those of `places` that lie within `radiusKm` of `point`, nearest first. */
-export function filterNearbyPlaces(
-  places: Iterable<CatalogPlace>,
-  point: LatLng,
-  radiusKm: number,
-): NearbyPlace[] {
-  const maxLatDifference = radiusKm / KM_PER_DEGREE;
-  const nearbyPlaces: NearbyPlace[] = [];
-  for (const place of places) {
-    if (Math.abs(place.lat - point.lat) > maxLatDifference) continue;
-    const distanceKm = getDistanceKm(point, place);
-    if (distanceKm <= radiusKm) nearbyPlaces.push({ place, distanceKm });
-  }
-  return nearbyPlaces.sort((first, second) => first.distanceKm - second.distanceKm);
-}
 
 /** Every searchable place, in memory. */
 @Injectable()
 export class PlaceCatalog {
   private readonly placesById = new Map<string, CatalogPlace>();
-  private readonly search = new PlaceSearch();
+  private readonly bundledPlaces = new Set<CatalogPlace>();
+  private search = new PlaceSearch();
 
   constructor() {
+    this.resetPlaces();
+  }
+
+  /** Leaves only the bundled places, uncorrected. */
+  resetPlaces(): void {
+    this.placesById.clear();
+    this.bundledPlaces.clear();
+    this.search = new PlaceSearch();
     for (const place of BUNDLED_PLACES) this.setPlace(place);
   }
 
@@ -39,7 +28,6 @@ export class PlaceCatalog {
     return this.placesById.get(id);
   }
 
-  /** In order of their last change, oldest first. */
   listPlaces(): CatalogPlace[] {
     return [...this.placesById.values()];
   }
@@ -47,13 +35,16 @@ export class PlaceCatalog {
   setPlace(place: CatalogPlace): void {
     this.removePlace(place.id);
     this.placesById.set(place.id, place);
+    if (isBundled(place)) this.bundledPlaces.add(place);
     this.search.addPlace(place);
   }
 
   removePlace(id: string): void {
     const place = this.placesById.get(id);
-    if (place) this.search.removePlace(place);
+    if (!place) return;
     this.placesById.delete(id);
+    this.bundledPlaces.delete(place);
+    this.search.removePlace(place);
   }
 
   searchPlaces(text: string, limit: number, position?: LatLng): CatalogPlace[] {
@@ -62,5 +53,9 @@ export class PlaceCatalog {
 
   findNearbyPlaces(point: LatLng, radiusKm: number): NearbyPlace[] {
     return filterNearbyPlaces(this.placesById.values(), point, radiusKm);
+  }
+
+  findNearbyBundledPlaces(point: LatLng, radiusKm: number): CatalogPlace[] {
+    return filterNearbyPlaces(this.bundledPlaces, point, radiusKm).map(({ place }) => place);
   }
 }

@@ -22,7 +22,8 @@ import {
 } from './addresses';
 import type { CatalogPlace, LocalizedText, Prominence } from './catalog-place';
 import { AREAS } from './data/areas';
-import { PlaceCatalog, type NearbyPlace } from './place-catalog';
+import type { NearbyPlace } from './nearby-places';
+import { PlaceCatalog } from './place-catalog';
 
 const SEARCH_RESULT_LIMIT = 10;
 
@@ -89,10 +90,7 @@ export class PlacesService {
   /** The neighbourhood, sub-city or town of `point`. It never names a building. */
   describeArea(point: LatLng): LocalizedText {
     const findBundledPlaces = (radiusKm: number): CatalogPlace[] =>
-      this.catalog
-        .findNearbyPlaces(point, radiusKm)
-        .map(({ place }) => place)
-        .filter(({ prominence }) => prominence !== 'local');
+      this.catalog.findNearbyBundledPlaces(point, radiusKm);
 
     if (!isInsideServiceArea(point)) {
       const town = findBundledPlaces(DISTRICT_RADIUS_KM).find(({ kind }) => kind === 'town');

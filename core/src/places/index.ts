@@ -1,4 +1,5 @@
 export * from './city-outline';
+export * from './operator-places';
 export * from './refusals';
 export * from './service-area';
 export * from './stop-address';

@@ -1,1 +1,10 @@
-export const PLACE_REFUSALS = { outside_service_area: 400, favourite_limit_reached: 409 } as const;
+export const PLACE_REFUSALS = {
+  outside_service_area: 400,
+  favourite_limit_reached: 409,
+  place_exists: 409,
+  place_changed: 409,
+  place_limit_reached: 409,
+  import_not_utf8: 400,
+  import_header_missing: 400,
+  import_too_many_rows: 413,
+} as const;

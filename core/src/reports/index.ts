@@ -1,1 +1,3 @@
-export {};
+export * from './day-range';
+export * from './exports';
+export * from './types';

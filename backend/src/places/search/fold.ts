@@ -53,6 +53,11 @@ export function joinWords(words: string[]): string {
   return words.join('').replace(/([a-z])\1/g, '$1');
 }
 
+/** Equal for two spellings of one name. */
+export function getNameKey(name: string): string {
+  return joinWords(foldWords(name));
+}
+
 /** The consonants of a folded spelling. Leading weak letters are kept as one `a`. */
 export function getSkeleton(spelling: string): string {
   return spelling.replace(WEAK_LETTER_RUNS, (_run, offset) => (offset === 0 ? 'a' : ''));

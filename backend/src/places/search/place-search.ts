@@ -1,8 +1,8 @@
 import { getDistanceKm, PLACE_KINDS, type LatLng } from '@adey/core';
 import { WHOLE_CITY } from '../addresses';
-import { listNames, type CatalogPlace, type Prominence } from '../catalog-place';
+import { isBundled, listNames, type CatalogPlace, type Prominence } from '../catalog-place';
 import { AREAS } from '../data/areas';
-import { foldWords } from './fold';
+import { foldWords, getNameKey } from './fold';
 import { KIND_WORDS } from './kind-words';
 import { listPhrases, NameIndex, type Phrase } from './name-index';
 
@@ -12,9 +12,12 @@ const MIN_GENERIC_WORD_SIMILARITY = 0.9;
 /** The value of a word that matches a place's kind or sub-city, relative to one in its name. */
 const CONTEXT_WEIGHT = 0.8;
 const MIN_TEXT_SCORE = 0.62;
+const MAX_TEXT_SCORE_GAP = 0.22;
 
 // A query that matches fully scores 1. These bonuses order the places that match about equally.
-const WHOLE_NAME_BONUS = 0.1;
+const NAME_SHARE_BONUS = 0.1;
+/** Puts "Kirkos Church", typed in full, above the more famous Kirkos. */
+const EXACT_NAME_BONUS = 0.1;
 const PROMINENCE_BONUSES: Record<Prominence, number> = { famous: 0.16, known: 0.11, local: 0 };
 const NEARNESS_BONUS = 0.02;
 
@@ -22,6 +25,17 @@ interface Query {
   phrases: Phrase[];
   /** One per word, with a sum of 1. */
   wordWeights: number[];
+}
+
+interface TextMatch {
+  place: CatalogPlace;
+  textScore: number;
+}
+
+/** Once "Piassa" has matched, "Plaza" is not worth listing. */
+function dropWeakMatches(matches: TextMatch[]): TextMatch[] {
+  const bestScore = matches.reduce((best, { textScore }) => Math.max(best, textScore), 0);
+  return matches.filter(({ textScore }) => textScore >= bestScore - MAX_TEXT_SCORE_GAP);
 }
 
 /** For each item that matches part of the query, its best score for each word. */
@@ -33,7 +47,7 @@ function scoreWords<Item>(index: NameIndex<Item>, query: Query): Map<Item, numbe
       for (const [item, nameShare] of nameShares) {
         const scores = scoresByItem.get(item) ?? query.wordWeights.map(() => 0);
         scoresByItem.set(item, scores);
-        const bonus = (WHOLE_NAME_BONUS * nameShare) / wordCount;
+        const bonus = (NAME_SHARE_BONUS * nameShare) / wordCount;
         for (let word = firstWordIndex; word < firstWordIndex + wordCount; word += 1) {
           const score = similarity * ((query.wordWeights[word] ?? 0) + bonus);
           scores[word] = Math.max(scores[word] ?? 0, score);
@@ -53,6 +67,7 @@ export class PlaceSearch {
   });
   private readonly kindIndex = new NameIndex<string>();
   private readonly areaIndex = new NameIndex<string>();
+  private readonly bundledNameKeys = new WeakMap<CatalogPlace, string[]>();
 
   constructor() {
     for (const kind of PLACE_KINDS) {
@@ -65,6 +80,7 @@ export class PlaceSearch {
 
   addPlace(place: CatalogPlace): void {
     for (const name of listNames(place)) this.getIndex(place).addName(place, name);
+    if (isBundled(place)) this.bundledNameKeys.set(place, listNames(place).map(getNameKey));
   }
 
   removePlace(place: CatalogPlace): void {
@@ -73,10 +89,24 @@ export class PlaceSearch {
 
   /** The best matches first. Of equal matches, the one nearest to `position` comes first. */
   findPlaces(text: string, limit: number, position?: LatLng): CatalogPlace[] {
+    const nameKey = getNameKey(text);
+    return dropWeakMatches(this.matchText(text))
+      .map(({ place, textScore }) => {
+        const exactness = this.bundledNameKeys.get(place)?.includes(nameKey) ? EXACT_NAME_BONUS : 0;
+        const nearness = position ? NEARNESS_BONUS / (1 + getDistanceKm(position, place)) : 0;
+        const score = textScore + exactness + PROMINENCE_BONUSES[place.prominence] + nearness;
+        return { place, score };
+      })
+      .sort((first, second) => second.score - first.score)
+      .slice(0, limit)
+      .map(({ place }) => place);
+  }
+
+  private matchText(text: string): TextMatch[] {
     const query = this.parseQuery(text);
     const scoresByKind = scoreWords(this.kindIndex, query);
     const scoresByArea = scoreWords(this.areaIndex, query);
-    const results: { place: CatalogPlace; score: number }[] = [];
+    const matches: TextMatch[] = [];
 
     for (const index of [this.bundledIndex, this.localIndex]) {
       for (const [place, nameScores] of scoreWords(index, query)) {
@@ -86,13 +116,10 @@ export class PlaceSearch {
           const contextScore = Math.max(kindScores?.[word] ?? 0, areaScores?.[word] ?? 0);
           return sum + Math.max(nameScore, CONTEXT_WEIGHT * contextScore);
         }, 0);
-        if (textScore < MIN_TEXT_SCORE) continue;
-        const nearness = position ? NEARNESS_BONUS / (1 + getDistanceKm(position, place)) : 0;
-        results.push({ place, score: textScore + PROMINENCE_BONUSES[place.prominence] + nearness });
+        if (textScore >= MIN_TEXT_SCORE) matches.push({ place, textScore });
       }
     }
-    results.sort((first, second) => second.score - first.score);
-    return results.slice(0, limit).map(({ place }) => place);
+    return matches;
   }
 
   private parseQuery(text: string): Query {
@@ -113,6 +140,6 @@ export class PlaceSearch {
   }
 
   private getIndex(place: CatalogPlace): NameIndex<CatalogPlace> {
-    return place.prominence === 'local' ? this.localIndex : this.bundledIndex;
+    return isBundled(place) ? this.bundledIndex : this.localIndex;
   }
 }

@@ -1,3 +1,50 @@
-import type { reports as english } from '../en/reports';
+import type * as english from '../en/reports';
 
-export const reports: typeof english = {};
+export const reports: typeof english.reports = {
+  title: 'ሪፖርቶች',
+  emptyTitle: 'በእነዚህ ቀናት ጉዞ የለም',
+  emptyMessage: 'አኃዞችን ለማየት ሌሎች ቀናት ይምረጡ።',
+  minutesUnit: 'ደቂቃ',
+  exports: { trips: 'ጉዞዎችን ያውርዱ', 'driver-totals': 'የሹፌሮችን ድምር ያውርዱ' },
+  range: {
+    title: 'ቀናት ይምረጡ',
+    presets: { today: 'ዛሬ', yesterday: 'ትናንት', week: '7 ቀናት', month: '30 ቀናት' },
+    from: 'የመጀመሪያ ቀን',
+    to: 'የመጨረሻ ቀን',
+    show: 'ሪፖርቱን ይመልከቱ',
+    invalid: 'ከ1 እስከ {{maxDays}} ቀናት ይምረጡ። የመጀመሪያው ቀን ከመጨረሻው ይቅደም።',
+  },
+  totals: {
+    requests: 'ጥያቄዎች',
+    served: 'የተስተናገዱ ድርሻ',
+    medianWait: 'መካከለኛ ጥበቃ',
+    p90Wait: '90ኛ ፐርሰንታይል',
+    cancellations: 'የተሰረዙ',
+    fares: 'ክፍያ በብር',
+  },
+  charts: {
+    requests: 'ጥያቄዎች በየቀኑ',
+    wait: 'የመኪና ጥበቃ በደቂቃ',
+    cancellations: 'የተሰረዙ በየቀኑ',
+    fares: 'የየቀኑ ክፍያ በብር',
+  },
+  series: {
+    served: 'የተስተናገዱ',
+    noDriver: 'ሹፌር ያላገኙ',
+    cancelledOrOpen: 'የተሰረዙ ወይም የሚጠብቁ',
+    median: 'መካከለኛ',
+    p90: '90ኛ ፐርሰንታይል',
+    byPassenger: 'በተሳፋሪ',
+    byDriver: 'በሹፌር',
+    bySystem: 'በኦፕሬተር',
+    fares: 'ክፍያ',
+  },
+  noDriver: {
+    title: 'ሹፌር ያልተገኘበት ቦታና ሰዓት',
+    empty: 'በእነዚህ ቀናት ሹፌር ያጣ ጥያቄ የለም።',
+    emptyPeriod: 'በዚህ ሰዓት ምንም የለም',
+    areas: 'በብዛት የታየባቸው ሰፈሮች',
+    period: 'የቀኑ ክፍል',
+    periods: { allDay: 'ሙሉ ቀን', morning: 'ጠዋት', afternoon: 'ከሰዓት', evening: 'ምሽት', night: 'ሌሊት' },
+  },
+};

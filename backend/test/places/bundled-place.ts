@@ -1,0 +1,5 @@
+import { BUNDLED_PLACES } from '../../src/places/data';
+
+export function getBundledPlace(name: string) {
+  return BUNDLED_PLACES.find((place) => place.name === name)!;
+}

@@ -1,0 +1,2 @@
+export { PlaceEditorScreen } from './PlaceEditorScreen';
+export { PlacesScreen } from './PlacesScreen';
