@@ -47,6 +47,7 @@ console.table(
       'meter km': measurePoints(points).actualKm,
       'every 5 s': measurePoints(resampleTrack(points, 5)).actualKm,
       'every 15 s': measurePoints(resampleTrack(points, 15)).actualKm,
+      'raw sum every 15 s': Number(sumRawKm(resampleTrack(points, 15)).toFixed(2)),
     };
   }),
 );

@@ -1,5 +1,6 @@
 import { getRangeMetres, isImpossibleJump } from './drop-reasons';
-import { getMedianSpeed, type Fix } from './fix';
+import { getStepSpeeds, type Fix } from './fix';
+import { getMedian } from './statistics';
 import { getDistance } from './vector';
 
 /** The best chain of fixes that ends at `fix`. */
@@ -15,8 +16,8 @@ interface Chain {
 
 /** A chain scores this for each fix, and loses 1 for each metre by which a step is too long. */
 const FIX_SCORE = 40;
-/** Omitted fixes at the ends of a track keep half their score: a receiver often starts wrong. */
-const OMITTED_ENDPOINT_SCORE = FIX_SCORE / 2;
+const OMITTED_FIX_SCORE = 18;
+const MAX_SCORED_OMISSION_COUNT = 12;
 const MAX_LOOKBACK_FIX_COUNT = 300;
 
 /** Metres per second. */
@@ -24,9 +25,14 @@ const MIN_PLAUSIBLE_SPEED = 16;
 const PLAUSIBLE_SPEED_PER_MEDIAN = 1.3;
 const SPEED_WINDOW_FIX_COUNT = 10;
 
-function getPlausibleSpeed(fixes: readonly Fix[], index: number): number {
+/** A receiver often starts wrong, so a few fixes omitted at an end keep part of their score. */
+function getOmissionScore(omittedCount: number): number {
+  return Math.min(omittedCount, MAX_SCORED_OMISSION_COUNT) * OMITTED_FIX_SCORE;
+}
+
+function getPlausibleSpeed(speeds: readonly number[], index: number): number {
   const startIndex = Math.max(0, index - SPEED_WINDOW_FIX_COUNT);
-  const medianSpeed = getMedianSpeed(fixes.slice(startIndex, index + SPEED_WINDOW_FIX_COUNT));
+  const medianSpeed = getMedian(speeds.slice(startIndex, index + SPEED_WINDOW_FIX_COUNT));
   return Math.max(MIN_PLAUSIBLE_SPEED, PLAUSIBLE_SPEED_PER_MEDIAN * medianSpeed);
 }
 
@@ -36,7 +42,7 @@ function findBestLink(
   rangeMetres: number,
 ): Pick<Chain, 'previous' | 'score'> {
   let previous: Chain | null = null;
-  let score = chains.length * OMITTED_ENDPOINT_SCORE;
+  let score = getOmissionScore(chains.length);
   for (let offset = 1; offset <= MAX_LOOKBACK_FIX_COUNT; offset++) {
     const chain = chains[chains.length - offset];
     if (!chain || chain.maxScore <= score) break;
@@ -53,11 +59,12 @@ function findBestLink(
 
 function buildChains(fixes: readonly Fix[]): Chain[] {
   const chains: Chain[] = [];
+  const speeds = getStepSpeeds(fixes);
   let rangeMetres = 0;
   let maxScore = 0;
   fixes.forEach((fix, index) => {
     const previousFix = fixes[index - 1] ?? fix;
-    rangeMetres += getRangeMetres(previousFix, fix, getPlausibleSpeed(fixes, index));
+    rangeMetres += getRangeMetres(previousFix, fix, getPlausibleSpeed(speeds, index));
     const { previous, score } = findBestLink(chains, fix, rangeMetres);
     maxScore = Math.max(maxScore, score);
     chains.push({ fix, previous, score, rangeMetres, maxScore });
@@ -69,7 +76,7 @@ function findBestChain(chains: readonly Chain[]): Chain | null {
   let bestChain: Chain | null = null;
   let bestScore = 0;
   for (const [index, chain] of chains.entries()) {
-    const score = chain.score + (chains.length - 1 - index) * OMITTED_ENDPOINT_SCORE;
+    const score = chain.score + getOmissionScore(chains.length - 1 - index);
     if (score > bestScore) {
       bestChain = chain;
       bestScore = score;

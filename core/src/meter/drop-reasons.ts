@@ -6,17 +6,14 @@ const MAX_ACCURACY_METRES = 50;
 // Speeds are in metres per second.
 const MAX_CAR_SPEED = 45;
 const MAIN_ROAD_SPEED = 30;
+/** Within a few sampling intervals, a standing car can reach this speed and stop again. */
 const STREET_SPEED = 12;
 
+const MAX_SAMPLING_INTERVAL_SECONDS = 20;
 /** Over a longer step, the speed of the neighbouring steps predicts nothing. */
 const MAX_PREDICTABLE_SECONDS = 65;
 const DETOUR_MARGIN_METRES = 50;
 const DETOUR_MARGIN_METRES_PER_SECOND = 2;
-
-/** A run of several fixes lasts long enough for a standing car to reach street speed. */
-function getMinExpectedSpeed(run: readonly Fix[]): number {
-  return run.length > 1 ? STREET_SPEED : 0;
-}
 
 /** The distance that a car near `expectedSpeed` can cover between two fixes. */
 export function getRangeMetres(from: Fix, to: Fix, expectedSpeed: number): number {
@@ -62,10 +59,9 @@ export function isSpike(
     return hasTwoJumps && outbound + inbound > margin;
   };
   return (
-    exceedsSpeed(getMinExpectedSpeed(run)) &&
+    exceedsSpeed(run.length > 1 ? STREET_SPEED : 0) &&
     exceedsSpeed(getSpeed(previous, next)) &&
-    exceedsSpeed(getMedianSpeed(before)) &&
-    exceedsSpeed(getMedianSpeed(after))
+    exceedsSpeed((getMedianSpeed(before) + getMedianSpeed(after)) / 2)
   );
 }
 
@@ -76,8 +72,10 @@ export function isSpike(
 export function isDisplacedEndpoint(run: readonly Fix[], after: readonly Fix[]): boolean {
   const [last, next, afterNext] = [run.at(-1), after[0], after[1]];
   if (!last || !next || !afterNext) return false;
+  const isOneInterval =
+    run.length === 1 && getIntervalSeconds(last, next) <= MAX_SAMPLING_INTERVAL_SECONDS;
   const speed = Math.max(
-    getMinExpectedSpeed(run),
+    isOneInterval ? 0 : STREET_SPEED,
     getSpeed(next, afterNext),
     getMedianSpeed(after),
   );

@@ -5,7 +5,7 @@ import { toSortedFixes, type Fix } from './fix';
 
 const MAX_RUN_LENGTH = 3;
 /** The fixes on each side of a run that give the car's speed there. */
-const CONTEXT_FIX_COUNT = 6;
+const CONTEXT_FIX_COUNT = 4;
 
 /** Outliers must be a minority, or the true track would look like the detour. */
 function getMaxRunLength(fixes: readonly Fix[]): number {
@@ -47,14 +47,14 @@ function dropDisplacedEndpoints(fixes: readonly Fix[]): Fix[] {
   return dropDisplacedStart(dropDisplacedStart(fixes).reverse()).reverse();
 }
 
-export function selectFixes(points: readonly TripPoint[]): Fix[] {
-  const fixes = toSortedFixes(points).filter(
-    (fix, index, sorted) => !isDuplicate(fix, sorted[index - 1]) && !hasPoorAccuracy(fix),
+export function selectFixes(recordedFixes: readonly Fix[]): Fix[] {
+  const fixes = recordedFixes.filter(
+    (fix, index) => !isDuplicate(fix, recordedFixes[index - 1]) && !hasPoorAccuracy(fix),
   );
   return dropDisplacedEndpoints(dropSpikes(selectDrivableChain(fixes)));
 }
 
 /** The points worth drawing, in time order. */
 export function filterTrack(points: readonly TripPoint[]): TripPoint[] {
-  return selectFixes(points).map((fix) => fix.point);
+  return selectFixes(toSortedFixes(points)).map((fix) => fix.point);
 }

@@ -21,12 +21,12 @@ export function getSpeed(from: Fix, to: Fix): number {
   return getDistance(from, to) / getIntervalSeconds(from, to);
 }
 
+export function getStepSpeeds(fixes: readonly Fix[]): number[] {
+  return fixes.slice(1).map((fix, index) => getSpeed(fixes[index] ?? fix, fix));
+}
+
 export function getMedianSpeed(fixes: readonly Fix[]): number {
-  const speeds = fixes.flatMap((fix, index) => {
-    const next = fixes[index + 1];
-    return next ? getSpeed(fix, next) : [];
-  });
-  return getMedian(speeds);
+  return getMedian(getStepSpeeds(fixes));
 }
 
 export function getMedianPosition(positions: readonly Vector[]): Vector {

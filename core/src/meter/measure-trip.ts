@@ -2,8 +2,8 @@ import { calculateFare, roundKm, type FareRates } from '../fare';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import type { TripPoint } from '../trips';
 import { selectFixes } from './filter-track';
-import { getIntervalSeconds, METRES_PER_KM, type Fix } from './fix';
-import { measureTrackMetres } from './track-length';
+import { getIntervalSeconds, toSortedFixes, type Fix } from './fix';
+import { measureTrackKm } from './track-length';
 
 export interface MeterInput {
   /** In any order, duplicates included. */
@@ -43,10 +43,12 @@ function isTrackUsable(fixes: readonly Fix[], durationMs: number): boolean {
 
 export function measureTrip(input: MeterInput): MeterReading {
   const { points, startedAt, endedAt, estKm, fareRates } = input;
-  const fixes = selectFixes(points.filter((point) => !isOutsideTrip(point, startedAt, endedAt)));
+  const tripPoints = points.filter((point) => !isOutsideTrip(point, startedAt, endedAt));
+  const recordedFixes = toSortedFixes(tripPoints);
+  const fixes = selectFixes(recordedFixes);
   const durationMs = Math.max(0, endedAt.getTime() - startedAt.getTime());
   const hasUsableTrack = isTrackUsable(fixes, durationMs);
-  const actualKm = roundKm(hasUsableTrack ? measureTrackMetres(fixes) / METRES_PER_KM : estKm);
+  const actualKm = roundKm(hasUsableTrack ? measureTrackKm(fixes, recordedFixes) : estKm);
   const actualMin = Math.round(durationMs / MINUTE_MS);
   const fare = calculateFare(fareRates, actualKm, actualMin);
   return { actualKm, actualMin, fare, hasUsableTrack };

@@ -7,3 +7,7 @@ export function getQuantile(values: readonly number[], fraction: number): number
 export function getMedian(values: readonly number[]): number {
   return getQuantile(values, 0.5);
 }
+
+export function getSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

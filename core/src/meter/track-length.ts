@@ -1,37 +1,19 @@
-import { getMedianPosition, type Fix } from './fix';
+import { getCornerCorrectionMetres } from './corner-correction';
+import { getIntervalSeconds, getMedianPosition, getSpeed, METRES_PER_KM, type Fix } from './fix';
 import { estimateNoise, type Noise } from './noise';
 import { simplifyPath } from './simplify-path';
-import { getDistance, getTurnAngle, interpolatePosition, type Vector } from './vector';
-
-/** The mean of consecutive fixes that drift alone could have separated. */
-interface Cluster extends Vector {
-  fixCount: number;
-}
-
-interface Waypoint extends Cluster {
-  /** The distance to the nearer of the two adjacent waypoints. */
-  spacingMetres: number;
-}
+import { getSum } from './statistics';
+import { getDistance } from './vector';
+import { toWaypoints } from './waypoints';
 
 // Multiples of the track's drift.
-const CLUSTER_RADIUS = 4;
 const CORNER_TOLERANCE = 2;
 const PARKED_RADIUS = 6;
 
 const MIN_PARKED_RADIUS_METRES = 25;
-/** A track with less jitter is precise enough to be summed with no corner correction. */
-const MIN_CORRECTED_JITTER_METRES = 1;
-
-// Fitted by least squares on simulated drives, for a mean error of zero.
-const SAMPLING_LOSS_WEIGHT = 0.85;
-const SMOOTHING_LOSS_WEIGHT = 0.55;
-const MAX_SAMPLING_LOSS_RADIANS = 2;
-/** A wider spacing is a gap in the track, which counts as a straight line. */
-const MAX_SAMPLING_SPACING_METRES = 250;
-
-function isDrift(fix: Fix, cluster: Cluster, { driftMetres }: Noise): boolean {
-  return getDistance(cluster, fix) < CLUSTER_RADIUS * driftMetres;
-}
+const MAX_EXTRAPOLATED_SECONDS = 30;
+/** The time that pulling away or stopping costs, compared with a steady speed. */
+const ACCELERATION_SECONDS = 5;
 
 function isParked(fixes: readonly Fix[], { driftMetres }: Noise): boolean {
   const centre = getMedianPosition(fixes);
@@ -39,61 +21,26 @@ function isParked(fixes: readonly Fix[], { driftMetres }: Noise): boolean {
   return fixes.every((fix) => getDistance(centre, fix) < radius);
 }
 
-function clusterFixes(fixes: readonly Fix[], noise: Noise): Cluster[] {
-  const clusters: Cluster[] = [];
-  for (const fix of fixes) {
-    const cluster = clusters.at(-1);
-    if (cluster && isDrift(fix, cluster, noise)) {
-      cluster.fixCount += 1;
-      Object.assign(cluster, interpolatePosition(cluster, fix, 1 / cluster.fixCount));
-    } else {
-      clusters.push({ x: fix.x, y: fix.y, fixCount: 1 });
-    }
-  }
-  return clusters;
+function measurePathMetres(fixes: readonly Fix[], noise: Noise): number {
+  const corners = simplifyPath(toWaypoints(fixes, noise), CORNER_TOLERANCE * noise.driftMetres);
+  const legs = corners.map((corner, index) => getDistance(corner, corners[index + 1] ?? corner));
+  return getSum(legs) + getCornerCorrectionMetres(corners, noise);
 }
 
-function toWaypoints(clusters: readonly Cluster[]): Waypoint[] {
-  return clusters.map((cluster, index) => ({
-    ...cluster,
-    spacingMetres: Math.min(
-      getDistance(cluster, clusters[index - 1] ?? cluster),
-      getDistance(cluster, clusters[index + 1] ?? cluster),
-    ),
-  }));
+/** The distance beyond the outermost kept fix, when the fix at Start or End was dropped. */
+function extrapolateEndpointMetres(recorded?: Fix, outermost?: Fix, inner?: Fix): number {
+  if (!recorded || !outermost || !inner) return 0;
+  const seconds = Math.min(getIntervalSeconds(recorded, outermost), MAX_EXTRAPOLATED_SECONDS);
+  return getSpeed(outermost, inner) * Math.max(0, seconds - ACCELERATION_SECONDS);
 }
 
-/**
- * Sampling and smoothing both cut a corner short. Jitter lengthens it, because simplification
- * selects the waypoint that lies farthest out.
- */
-function getCornerCorrectionMetres(corner: Waypoint, turnAngle: number, noise: Noise): number {
-  const { jitterMetres, driftMetres } = noise;
-  const { spacingMetres, fixCount } = corner;
-  if (jitterMetres < MIN_CORRECTED_JITTER_METRES) return 0;
-  if (spacingMetres > MAX_SAMPLING_SPACING_METRES) return 0;
-
-  const chordShortfall = 1 - Math.cos(Math.min(turnAngle, MAX_SAMPLING_LOSS_RADIANS) / 2);
-  const lengthPerOutwardMetre = 2 * Math.sin(turnAngle / 2);
-  const samplingLoss = SAMPLING_LOSS_WEIGHT * spacingMetres * chordShortfall;
-  const smoothingLoss = SMOOTHING_LOSS_WEIGHT * driftMetres * lengthPerOutwardMetre;
-  const jitterGain = (jitterMetres / Math.sqrt(fixCount)) * lengthPerOutwardMetre;
-  return samplingLoss + smoothingLoss - jitterGain;
-}
-
-export function measureTrackMetres(fixes: readonly Fix[]): number {
+/** `fixes` are those of `recordedFixes` that passed the filters. */
+export function measureTrackKm(fixes: readonly Fix[], recordedFixes: readonly Fix[]): number {
   const noise = estimateNoise(fixes);
   if (isParked(fixes, noise)) return 0;
-  const waypoints = toWaypoints(clusterFixes(fixes, noise));
-  const corners = simplifyPath(waypoints, CORNER_TOLERANCE * noise.driftMetres);
-
-  let metres = 0;
-  corners.forEach((corner, index) => {
-    const [previous, next] = [corners[index - 1], corners[index + 1]];
-    if (next) metres += getDistance(corner, next);
-    if (previous && next) {
-      metres += getCornerCorrectionMetres(corner, getTurnAngle(previous, corner, next), noise);
-    }
-  });
-  return metres;
+  const metres =
+    extrapolateEndpointMetres(recordedFixes[0], fixes[0], fixes[1]) +
+    measurePathMetres(fixes, noise) +
+    extrapolateEndpointMetres(recordedFixes.at(-1), fixes.at(-1), fixes.at(-2));
+  return metres / METRES_PER_KM;
 }

@@ -21,10 +21,10 @@ export function projectOntoSegment(position: Vector, from: Vector, to: Vector): 
   return Math.min(1, Math.max(0, dotProduct / squaredLength));
 }
 
-/** The change of heading at `corner`, from 0 to π radians. */
+/** The change of heading at `corner`, in radians from -π to π, positive to the left. */
 export function getTurnAngle(from: Vector, corner: Vector, to: Vector): number {
   const headingIn = Math.atan2(corner.y - from.y, corner.x - from.x);
   const headingOut = Math.atan2(to.y - corner.y, to.x - corner.x);
-  const difference = Math.abs(headingOut - headingIn);
-  return Math.min(difference, 2 * Math.PI - difference);
+  const difference = headingOut - headingIn;
+  return Math.atan2(Math.sin(difference), Math.cos(difference));
 }

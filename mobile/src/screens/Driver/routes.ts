@@ -3,7 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-export type DriverRoutes = {
+export type DriverParamList = {
   Home: undefined;
   Application: undefined;
   EditApplication: undefined;
@@ -11,11 +11,12 @@ export type DriverRoutes = {
   Schedule: undefined;
   Earnings: undefined;
   PastTrip: { tripId: string };
+  TrustedContacts: undefined;
   Settings: undefined;
 };
 
-export type DriverScreenProps<Route extends keyof DriverRoutes> = NativeStackScreenProps<
-  DriverRoutes,
+export type DriverScreenProps<Route extends keyof DriverParamList> = NativeStackScreenProps<
+  DriverParamList,
   Route
 >;
-export type DriverNavigation = NativeStackNavigationProp<DriverRoutes>;
+export type DriverNavigation = NativeStackNavigationProp<DriverParamList>;

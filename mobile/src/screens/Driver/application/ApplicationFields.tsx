@@ -1,9 +1,7 @@
 import {
   getLicenceExpiryError,
-  getTextError,
   MAX_CAR_FIELD_LENGTH,
   MAX_LICENCE_NO_LENGTH,
-  MAX_NAME_LENGTH,
   normalizePlate,
 } from '@adey/core';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,6 +13,7 @@ import { getServerNow } from '../../../api/serverClock';
 import { AppText } from '../../../components/AppText';
 import { Checkbox } from '../../../components/Checkbox';
 import { DayField } from '../../../components/DateTime';
+import { createTextRules, NAME_RULES } from '../../../components/fieldRules';
 import { Column } from '../../../components/Flex';
 import { FormField } from '../../../components/FormField';
 import { PhotoPicker } from '../../../components/PhotoPicker';
@@ -59,7 +58,7 @@ export function PersonFields({ form, savedPhotoUrl }: FieldsWithPhotoProps): Rea
         hint={t('driver.application.hints.name')}
         autoComplete="name"
         autoCapitalize="words"
-        rules={{ validate: (text) => getTextError(text, { maxLength: MAX_NAME_LENGTH }) ?? true }}
+        rules={NAME_RULES}
       />
       <Checkbox
         label={t('driver.application.fields.isWoman')}
@@ -88,9 +87,7 @@ export function LicenceFields({ form, savedPhotoUrl }: FieldsWithPhotoProps): Re
         label={t('driver.application.fields.licenceNo')}
         autoCapitalize="characters"
         autoCorrect={false}
-        rules={{
-          validate: (text) => getTextError(text, { maxLength: MAX_LICENCE_NO_LENGTH }) ?? true,
-        }}
+        rules={createTextRules({ maxLength: MAX_LICENCE_NO_LENGTH })}
       />
       <DayField
         label={t('driver.application.fields.licenceExpiry')}
@@ -128,9 +125,7 @@ export function CarFields({ form }: FieldsProps): ReactElement {
           label={t(`driver.application.fields.${name}`)}
           placeholder={t(`driver.application.examples.${name}`)}
           autoCapitalize="words"
-          rules={{
-            validate: (text) => getTextError(text, { maxLength: MAX_CAR_FIELD_LENGTH }) ?? true,
-          }}
+          rules={createTextRules({ maxLength: MAX_CAR_FIELD_LENGTH })}
         />
       ))}
     </Section>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { ReportProblemButton } from '../../../components/Safety/ReportProblemButton';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback } from '../../../components/States';
 import { FareBreakdown, RatingForm, StopsCard, TripStatusBadge } from '../../../components/Trip';
@@ -46,6 +47,7 @@ function TripReceipt({ trip }: TripReceiptProps): ReactElement {
           <RatingForm tripId={trip.id} name={firstName} submitLabel={t('common.save')} />
         </Card>
       )}
+      <ReportProblemButton trip={trip} />
     </>
   );
 }

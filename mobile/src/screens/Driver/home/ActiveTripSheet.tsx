@@ -15,6 +15,8 @@ import { StopLine } from '../../../components/Driver/StopLine';
 import { Row } from '../../../components/Flex';
 import { MapSheet } from '../../../components/MapSheet';
 import { Notice } from '../../../components/Notice';
+import { MessageButton } from '../../../components/Safety/MessageButton';
+import { ShareTripButton } from '../../../components/Safety/ShareTripButton';
 import { callPhone, openNavigation } from '../../../device/links';
 import { useHasQueuedTaps } from '../../../hooks/useTrips';
 import { useIsOffline } from '../../../store/connectionStore';
@@ -90,6 +92,8 @@ function TripActions({ trip }: TripProps): ReactElement {
             onPress={() => callPhone(phone)}
           />
         ) : null}
+        <MessageButton trip={trip} />
+        <ShareTripButton trip={trip} />
         {canCancel && (
           <ActionTile
             icon={X}

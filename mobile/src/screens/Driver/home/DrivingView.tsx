@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '../../../components/MapTopBar';
+import { SafetyButton } from '../../../components/Safety/SafetyButton';
 import { useWatchOwnPosition } from '../../../hooks/useOwnPosition';
 import { ActiveTripSheet } from './ActiveTripSheet';
 import { CancelledTripSheet } from './CancelledTripSheet';
@@ -42,7 +43,7 @@ export function DrivingView({ application, trip, offer }: DrivingViewProps): Rea
       ) : (
         <>
           <HomeMap nextStop={route && getNextStop(route)} sheetHeight={sheetHeight} />
-          <MapTopBar />
+          <MapTopBar right={<SafetyButton />} />
         </>
       )}
       {renderSheet()}

@@ -2,13 +2,15 @@ import type { Trip } from '@adey/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { BirrAmount } from '../../../components/Figure';
 import { Column } from '../../../components/Flex';
 import { Notice } from '../../../components/Notice';
+import { ReportProblemButton } from '../../../components/Safety/ReportProblemButton';
+import { SafetyButton } from '../../../components/Safety/SafetyButton';
 import { Screen } from '../../../components/Screen';
 import { FareBreakdown, RatingForm } from '../../../components/Trip';
 import { useHasQueuedTaps } from '../../../hooks/useTrips';
@@ -37,6 +39,9 @@ export function TripSummary({ trip }: TripSummaryProps): ReactElement {
   return (
     <Screen contentStyle={styles.content}>
       <Column align="center" gap="sm">
+        <View style={styles.safetyButton}>
+          <SafetyButton />
+        </View>
         <CircleCheck size={52} color={colors.online} />
         <AppText role="heading" color="textMuted" align="center">
           {t('driver.summary.collect')}
@@ -55,11 +60,15 @@ export function TripSummary({ trip }: TripSummaryProps): ReactElement {
           <Notice message={t('driver.summary.endedByOperator')} />
         )}
       </Column>
-      <Column gap="xs">{renderAction()}</Column>
+      <Column gap="xs">
+        {renderAction()}
+        <ReportProblemButton trip={trip} />
+      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'space-between', gap: spacing.xl, paddingTop: 2 * spacing.xxl },
+  content: { justifyContent: 'space-between', gap: spacing.xl, paddingTop: spacing.lg },
+  safetyButton: { alignSelf: 'flex-end' },
 });

@@ -1,0 +1,178 @@
+import { simulateParkedCar } from '../../test/drive-simulator';
+import {
+  addOutliers,
+  createPoint,
+  displacePoint,
+  recordDrive,
+  START_TIME,
+} from '../../test/gps-simulator';
+import { createNoisyDrive, measureErrorPercent, measurePoints } from '../../test/meter-scenarios';
+import { createRandom } from '../../test/random';
+import { createSteadyTrack, STRAIGHT_ROUTE, type Route } from '../../test/steady-track';
+import { DEFAULT_FARE_RATES } from '../fare';
+import { addMs, SECOND_MS } from '../time';
+import type { TripPoint } from '../trips';
+import { measureTrip } from './measure-trip';
+
+/** Six legs of 1 km, with a right angle after each. */
+const STAIRCASE_ROUTE: Route = [0, 1, 2, 3, 4, 5, 6].map((index) => ({
+  x: Math.ceil(index / 2) * 1000,
+  y: Math.floor(index / 2) * 1000,
+}));
+
+function measureTripOf(points: TripPoint[], durationSeconds = 14 * 60) {
+  const endedAt = addMs(START_TIME, durationSeconds * SECOND_MS);
+  return measureTrip({
+    points,
+    startedAt: START_TIME,
+    endedAt,
+    estKm: 7,
+    fareRates: DEFAULT_FARE_RATES,
+  });
+}
+
+function createSeeds(count: number) {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+describe('a clean track of 6 km in 14 minutes', () => {
+  describe.each([undefined, 5, 20])('with accuracy %s', (accuracy) => {
+    it.each([2, 7, 170])('costs 168 birr as %i points on a straight road', (pointCount) => {
+      const points = createSteadyTrack(STRAIGHT_ROUTE, pointCount, accuracy);
+      expect(measureTripOf(points)).toEqual({
+        actualKm: 6,
+        actualMin: 14,
+        fare: 168,
+        hasUsableTrack: true,
+      });
+    });
+
+    it.each([7, 55, 169, 170])(
+      'costs 168 birr as %i points with right-angle corners',
+      (pointCount) => {
+        expect(measureTripOf(createSteadyTrack(STAIRCASE_ROUTE, pointCount, accuracy)).fare).toBe(
+          168,
+        );
+      },
+    );
+  });
+
+  it('counts driving back along the same street', () => {
+    const route = [0, 3000, 2000, 4000].map((x) => ({ x, y: 0 }));
+    expect(measureTripOf(createSteadyTrack(route, 169)).actualKm).toBe(6);
+  });
+
+  it('counts a round trip of three points', () => {
+    const route = [0, 3000, 0].map((x) => ({ x, y: 0 }));
+    expect(measureTripOf(createSteadyTrack(route, 3)).actualKm).toBe(6);
+  });
+
+  it('counts a gap as a straight line', () => {
+    const points = createSteadyTrack(STAIRCASE_ROUTE, 169);
+    points.splice(1, 55);
+    expect(measureTripOf(points).actualKm).toBeCloseTo(4 + Math.SQRT2, 2);
+  });
+
+  it('leaves out points before Start and after End', () => {
+    const outsidePoints = [
+      createPoint({ x: -400, y: 0 }, -60),
+      createPoint({ x: 6400, y: 0 }, 900),
+    ];
+    expect(
+      measureTripOf([...createSteadyTrack(STRAIGHT_ROUTE, 169), ...outsidePoints]).actualKm,
+    ).toBe(6);
+  });
+});
+
+describe('minutes', () => {
+  it.each([
+    [29, 0],
+    [30, 1],
+    [14 * 60 + 29, 14],
+  ])('rounds %i s to %i min', (seconds, expectedMinutes) => {
+    expect(measureTripOf([], seconds).actualMin).toBe(expectedMinutes);
+  });
+});
+
+describe('without a usable track', () => {
+  const track = createSteadyTrack(STRAIGHT_ROUTE, 169);
+
+  it.each([
+    ['no points', []],
+    ['one point', track.slice(0, 1)],
+    ['only the first minute', track.slice(0, 13)],
+    ['only poor fixes', createSteadyTrack(STRAIGHT_ROUTE, 169, 300)],
+  ])('bills the estimated distance for %s', (_description, points) => {
+    expect(measureTripOf(points)).toMatchObject({ actualKm: 7, fare: 183, hasUsableTrack: false });
+  });
+});
+
+describe('a standing car', () => {
+  it.each([0, 20, 120])(
+    'adds nothing in 20 minutes of drift with a time constant of %i s',
+    (correlationSeconds) => {
+      const distances = createSeeds(12).map((seed) => {
+        const random = createRandom(seed);
+        const receiver = {
+          intervalSeconds: random.pickItem([5, 15]),
+          driftMetres: 4 + seed,
+          correlationSeconds,
+          reportsAccuracy: true,
+        };
+        return measurePoints(
+          addOutliers(random, recordDrive(random, simulateParkedCar(20), receiver)),
+        ).actualKm;
+      });
+      expect(distances).toEqual(Array(12).fill(0));
+    },
+  );
+
+  it('adds nothing to a drive that is otherwise free of noise', () => {
+    const receiver = {
+      intervalSeconds: 5,
+      driftMetres: 10,
+      correlationSeconds: 0,
+      reportsAccuracy: false,
+    };
+    const stop = recordDrive(createRandom(1), simulateParkedCar(5), receiver).map((point) => ({
+      ...displacePoint(point, 6000, 0),
+      at: addMs(new Date(point.at), 845 * SECOND_MS).toISOString(),
+    }));
+    expect(
+      measurePoints([...createSteadyTrack(STRAIGHT_ROUTE, 169), ...stop]).actualKm,
+    ).toBeCloseTo(6, 1);
+  });
+});
+
+describe.each([0, 20, 120])(
+  'city drives with outliers and a drift time constant of %i s',
+  (correlationSeconds) => {
+    const measureErrors = (intervalSeconds: number) =>
+      createSeeds(40).map((seed) =>
+        measureErrorPercent(seed + 100 * correlationSeconds, {
+          intervalSeconds,
+          correlationSeconds,
+        }),
+      );
+
+    it.each([
+      { intervalSeconds: 5, minAccurateCount: 38 },
+      { intervalSeconds: 15, minAccurateCount: 32 },
+    ])(
+      'measures $minAccurateCount of 40 within 3% at $intervalSeconds s, where a raw sum fails',
+      ({ intervalSeconds, minAccurateCount }) => {
+        const errors = measureErrors(intervalSeconds);
+        expect(errors.filter(({ meter }) => Math.abs(meter) <= 3).length).toBeGreaterThanOrEqual(
+          minAccurateCount,
+        );
+        expect(errors.filter(({ rawSum }) => Math.abs(rawSum) <= 3).length).toBeLessThanOrEqual(4);
+      },
+    );
+  },
+);
+
+it('gives the same reading for batches that arrive twice and out of order', () => {
+  const { points } = createNoisyDrive(7, { intervalSeconds: 5, correlationSeconds: 20 });
+  const batches = [points.slice(100), points.slice(0, 60), points.slice(40, 120).reverse()];
+  expect(measurePoints(batches.flat())).toEqual(measurePoints(points));
+});
