@@ -1,4 +1,4 @@
-import { getSpeed, type Fix } from './fix';
+import { getIntervalSeconds, getSpeed, type Fix } from './fix';
 import { getMedian, getQuantile } from './statistics';
 import { getDistance, interpolatePosition, projectOntoSegment } from './vector';
 
@@ -20,6 +20,7 @@ const OFFSET_QUANTILE = 1 / 3;
 const UNIT_NOISE_OFFSET = 0.58;
 const UNIT_NOISE_STANDING_OFFSET = 1.2;
 
+const SPARSE_INTERVAL_SECONDS = 10;
 const STANDING_WINDOW_FIX_COUNT = 3;
 const MAX_STANDING_SPEED = 1.5;
 
@@ -50,14 +51,20 @@ function isStandingAt(fixes: readonly Fix[], index: number): boolean {
   return !!earlier && !!later && getSpeed(earlier, later) < MAX_STANDING_SPEED;
 }
 
-/** Some receivers are smooth in motion and noisy at rest, so rest is also estimated alone. */
+/** Between sparse fixes, a winding road looks like noise. */
+function isSparse(fixes: readonly Fix[]): boolean {
+  const intervals = fixes.map((fix, index) => getIntervalSeconds(fixes[index - 1] ?? fix, fix));
+  return getMedian(intervals) > SPARSE_INTERVAL_SECONDS;
+}
+
 function estimateJitterMetres(fixes: readonly Fix[]): number {
-  const allOffsets = getOffsets(fixes, () => true);
   const standingOffsets = getOffsets(fixes, (index) => isStandingAt(fixes, index));
-  return Math.max(
-    getQuantile(allOffsets, OFFSET_QUANTILE) / UNIT_NOISE_OFFSET,
-    getMedian(standingOffsets) / UNIT_NOISE_STANDING_OFFSET,
-  );
+  const standingJitter = getMedian(standingOffsets) / UNIT_NOISE_STANDING_OFFSET;
+  if (standingOffsets.length > 0 && isSparse(fixes)) return standingJitter;
+
+  // Some receivers are smooth in motion and noisy at rest.
+  const allOffsets = getOffsets(fixes, () => true);
+  return Math.max(standingJitter, getQuantile(allOffsets, OFFSET_QUANTILE) / UNIT_NOISE_OFFSET);
 }
 
 export function estimateNoise(fixes: readonly Fix[]): Noise {

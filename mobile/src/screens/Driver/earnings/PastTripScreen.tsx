@@ -7,10 +7,15 @@ import { ListRow } from '../../../components/ListRow';
 import { ReportProblemButton } from '../../../components/Safety/ReportProblemButton';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback } from '../../../components/States';
-import { FareBreakdown, RatingForm, StopsCard, TripStatusBadge } from '../../../components/Trip';
+import {
+  canRateTrip,
+  FareBreakdown,
+  RatingForm,
+  StopsCard,
+  TripStatusBadge,
+} from '../../../components/Trip';
 import { usePastTrip } from '../../../hooks/usePastTrip';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { canRateTrip } from '../../Passenger/canRateTrip';
 import type { DriverScreenProps } from '../routes';
 
 interface TripReceiptProps {
