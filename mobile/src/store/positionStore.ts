@@ -13,23 +13,25 @@ interface PositionState {
   permission: LocationPermission;
   /** The last known position, however old. */
   fix: TimedFix | null;
-  /** False from a watcher error until the next fix. */
-  hasSignal: boolean;
+  /** When the watcher stopped confirming `fix`. Null while it does. */
+  signalLostAtMs: number | null;
 }
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+/** Watchers report brief errors between good fixes. */
+const SIGNAL_LOSS_TOLERANCE_MS = 5 * SECOND_MS;
 
 export const usePositionStore = create<PositionState>(() => ({
   permission: 'undetermined',
   fix: null,
-  hasSignal: false,
+  signalLostAtMs: null,
 }));
 
 let subscriberCount = 0;
 let stopWatcher: Unsubscribe | null = null;
 
 function receiveFix(fix: TimedFix): void {
-  usePositionStore.setState({ fix, hasSignal: true });
+  usePositionStore.setState({ fix, signalLostAtMs: null });
 }
 
 export function receiveFixBatch(oldestFirst: BatchedFix[]): void {
@@ -48,13 +50,21 @@ export function getOwnPosition(): Fix | null {
 }
 
 export function getFreshFix(): TimedFix | null {
-  const { fix, hasSignal } = usePositionStore.getState();
+  const { fix, signalLostAtMs } = usePositionStore.getState();
   const { maxFixAgeMs = Infinity } = getServices().locationSource;
-  return fix && hasSignal && getServerNowMs() - fix.atMs <= maxFixAgeMs ? fix : null;
+  const nowMs = getServerNowMs();
+  const hasSignal = signalLostAtMs === null || nowMs - signalLostAtMs < SIGNAL_LOSS_TOLERANCE_MS;
+  return fix && hasSignal && nowMs - fix.atMs <= maxFixAgeMs ? fix : null;
+}
+
+function markSignalLost(): void {
+  usePositionStore.setState(({ signalLostAtMs }) => ({
+    signalLostAtMs: signalLostAtMs ?? getServerNowMs(),
+  }));
 }
 
 function handleWatcherError(): void {
-  usePositionStore.setState({ hasSignal: false });
+  markSignalLost();
   void refreshPermission();
 }
 
@@ -72,7 +82,7 @@ function updateWatcher(): void {
     );
   } else if (stopWatcher) {
     closeWatcher();
-    usePositionStore.setState({ hasSignal: false });
+    markSignalLost();
   }
 }
 
