@@ -106,7 +106,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: [...TEST_FILES, '**/*.js'],
+    files: [...TEST_FILES, '**/*.{js,cjs}'],
     languageOptions: { globals: globals.jest },
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'off',

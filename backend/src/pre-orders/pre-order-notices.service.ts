@@ -38,6 +38,12 @@ export class PreOrderNoticesService implements OnModuleInit {
       driverName: trip.driver?.name ?? '',
       plate: trip.car?.plate ?? '',
     });
-    await this.outbox.enqueueMessage(tx, { userId, to, subject: NOTICE_SUBJECTS[language], text });
+    await this.outbox.enqueueMessage(tx, {
+      userId,
+      mentionedUserId: trip.driverId,
+      to,
+      subject: NOTICE_SUBJECTS[language],
+      text,
+    });
   }
 }

@@ -3,19 +3,14 @@ import {
   BOOKING_PAUSE_MS,
   CANCEL_COUNT_WINDOW_MS,
   CANCELS_BEFORE_BOOKING_PAUSE,
-  DAY_MS,
   isTripLive,
   MAX_UPCOMING_PRE_ORDERS,
-  PRE_ORDER_MAX_LEAD_MS,
 } from '@adey/core';
 import { sql } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
 import { trips, type TripRow } from '../database/schema/trips';
-
-// A trip cancelled in the last hours was booked at most this long ago, which bounds the index scan.
-const BOOKING_LOOKBACK_MS = PRE_ORDER_MAX_LEAD_MS + DAY_MS;
 
 const listLimitingTripsQuery = definePreparedQuery('list_booking_limit_trips', (db) =>
   db
@@ -24,7 +19,7 @@ const listLimitingTripsQuery = definePreparedQuery('list_booking_limit_trips', (
     .where(
       sql`${trips.passengerId} = ${sql.placeholder('passengerId')} and ${trips.id} <> ${sql.placeholder('id')} and (
       ${trips.endedAt} is null or (
-        ${trips.createdAt} >= ${sql.placeholder('createdSince')}
+        ${trips.endedAt} >= ${sql.placeholder('cancelledSince')}
         and ${trips.cancelledBy} = 'passenger' and ${trips.driverId} is not null
       )
     )`,
@@ -69,7 +64,7 @@ export async function assertWithinBookingLimits(
   const tripRows = await listLimitingTripsQuery(tx.db).execute({
     id,
     passengerId,
-    createdSince: addMs(now, -BOOKING_LOOKBACK_MS),
+    cancelledSince: addMs(now, -CANCEL_COUNT_WINDOW_MS - BOOKING_PAUSE_MS),
   });
   const cancelTimes = tripRows.flatMap(({ endedAt }) => endedAt ?? []);
   if (isBookingPaused(cancelTimes, now)) {

@@ -106,9 +106,12 @@ export const trips = pgTable(
     index('trips_by_driver')
       .on(table.driverId, table.createdAt)
       .where(sql`driver_id is not null`),
-    index('trips_fares_by_driver')
+    index('trips_ended_by_driver')
       .on(table.driverId, table.endedAt)
-      .where(sql`final_fare is not null`),
+      .where(sql`ended_at is not null`),
+    index('trips_ended_by_passenger')
+      .on(table.passengerId, table.endedAt)
+      .where(sql`ended_at is not null`),
     index('trips_open_by_creation')
       .on(table.createdAt)
       .where(sql`ended_at is null`),
