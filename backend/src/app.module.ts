@@ -9,14 +9,17 @@ import { DriversModule } from './drivers/drivers.module';
 import { EarningsModule } from './earnings/earnings.module';
 import { FavouritesModule } from './favourites/favourites.module';
 import { HealthModule } from './health/health.module';
+import { LegalModule } from './legal/legal.module';
 import { MessagingModule } from './messaging/messaging.module';
 import { OperatorModule } from './operator/operator.module';
+import { OperatorPlacesModule } from './operator/places/operator-places.module';
 import { PhotosModule } from './photos/photos.module';
 import { PlacesModule } from './places/places.module';
 import { PreOrdersModule } from './pre-orders/pre-orders.module';
 import { PresenceModule } from './presence/presence.module';
 import { RatingsModule } from './ratings/ratings.module';
 import { RealtimeModule } from './realtime/realtime.module';
+import { ReportsModule } from './reports/reports.module';
 import { SafetyModule } from './safety/safety.module';
 import { TripsModule } from './trips/trips.module';
 
@@ -40,6 +43,9 @@ import { TripsModule } from './trips/trips.module';
     SafetyModule,
     AccountModule,
     OperatorModule,
+    OperatorPlacesModule,
+    ReportsModule,
+    LegalModule,
   ],
 })
 export class AppModule {

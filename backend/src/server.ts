@@ -6,6 +6,7 @@ import { AppModule } from './app.module';
 import type { Adapters } from './common/adapters';
 import { JsonLogger } from './common/json-logger';
 import { serveOpenApi } from './common/openapi';
+import { Refusal } from './common/refusal';
 import { logRequest } from './common/request-log';
 import { createSecurityHeaders } from './common/security-headers';
 import type { Settings } from './common/settings';
@@ -19,6 +20,14 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+/** multer fails with a plain `Error` on any multipart type but form-data. */
+function refuseUnknownMultipart(request: Request, _response: Response, next: NextFunction): void {
+  if (request.is('multipart') && !request.is('multipart/form-data')) {
+    throw new Refusal('invalid_input', 'A multipart body must be multipart/form-data');
+  }
   next();
 }
 
@@ -39,7 +48,7 @@ export async function createServer(
   app.use(logRequest, createSecurityHeaders(settings));
   // Any origin is safe here: a session travels in a header that a browser never adds by itself.
   app.enableCors({ maxAge: CORS_MAX_AGE_SECONDS, exposedHeaders: ['Content-Disposition'] });
-  app.use(createWebAppRouter(settings.webAppDirectory), disableCaching);
+  app.use(createWebAppRouter(settings.webAppDirectory), disableCaching, refuseUnknownMultipart);
   app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
   serveOpenApi(app);
   return app;

@@ -1,3 +1,4 @@
+import { DEFAULT_EMERGENCY_NUMBERS } from '@adey/core';
 import {
   cleanEnv,
   EnvError,
@@ -58,8 +59,8 @@ export const SETTINGS_VARIABLES = {
   AUTH_REQUESTS_PER_IP_PER_MINUTE: createIntegerValidator(1, 1_000_000)({ default: 2000 }),
   MAP_TILE_URL: str({ default: undefined }),
   EXPO_PUBLIC_SENTRY_DSN: createUrlValidator('https', 'http')({ default: undefined }),
-  POLICE_PHONE: str({ default: '991' }),
-  AMBULANCE_PHONE: str({ default: '939' }),
+  POLICE_PHONE: str({ default: DEFAULT_EMERGENCY_NUMBERS.police }),
+  AMBULANCE_PHONE: str({ default: DEFAULT_EMERGENCY_NUMBERS.ambulance }),
   DESK_PHONE: str({ default: undefined }),
   LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
 };

@@ -37,6 +37,9 @@ export class RefusalFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
+    // An upload that the network cut off is no fault of the server, and has nobody to answer.
+    if (response.req.destroyed && !response.req.complete) return;
+
     const refusal = toRefusal(error);
     const logFields = { err: error, requestId: response.getHeader(REQUEST_ID_HEADER) };
     if (refusal.code === 'internal_error') this.logger.error(logFields, 'Request failed');
