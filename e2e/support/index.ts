@@ -5,6 +5,7 @@ export { captureScreen } from './capture-screen';
 export type { DriverClient } from './driver-client';
 export { test, type OpenApp } from './fixtures';
 export { getTranslator, LANGUAGE, t } from './language';
+export { getButton } from './locators';
 export { createPhotoFile } from './photo';
 export { offsetPosition, STOPS } from './stops';
 export { START_TIME, type TestServer } from './test-server';

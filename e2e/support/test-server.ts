@@ -11,6 +11,7 @@ import {
   type User,
   type VerifyResponse,
 } from '@adey/core';
+import { expect } from '@playwright/test';
 import type { QueryResultRow } from 'pg';
 import {
   ApiClient,
@@ -77,10 +78,9 @@ export class TestServer {
       .filter(({ tablename }) => tablename !== 'users')
       .map(({ tablename }) => `${tablename}_deletion as (delete from ${tablename})`);
     // Foreign keys are checked at the end of the statement, so the order of tables is irrelevant.
-    await this.query(
-      `with ${deletions.join(', ')} delete from users where auth_subject is distinct from $1`,
-      [OPERATOR_CONTACT],
-    );
+    const statement = `with ${deletions.join(', ')} delete from users where auth_subject is distinct from $1`;
+    // Retried, because it can conflict with a sweep of the previous test's rows.
+    await expect(() => this.query(statement, [OPERATOR_CONTACT])).toPass();
     await this.query(`update users set role = 'operator', status = 'active', language = $1`, [
       LANGUAGE,
     ]);
