@@ -5,6 +5,7 @@ import { incidentNotes, incidents, type IncidentRow } from '../database/schema/i
 import { shareLinks, trustedContacts } from '../database/schema/sharing';
 import { tripMessages } from '../database/schema/trip-messages';
 import { TripErasureService } from '../trips/trip-erasure.service';
+import { deleteEndedMonitors } from './ride-checks/ride-monitor.queries';
 
 /** Keeps the kind, the times and the outcome. Free text by anyone can name the deleted user. */
 async function anonymiseIncident(
@@ -62,6 +63,7 @@ export class SafetyErasureService {
           notInArray(tripMessages.tripId, evidenceTripIds),
         ),
       );
+    await deleteEndedMonitors(db);
     await this.tripErasure.eraseUserTrips(tx, userId, evidenceTripIds);
   }
 }

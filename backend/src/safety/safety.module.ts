@@ -1,4 +1,5 @@
-import { Module } from '@nestjs/common';
+import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
+import compression from 'compression';
 import { MeterModule } from '../meter/meter.module';
 import { PlacesModule } from '../places/places.module';
 import { PresenceModule } from '../presence/presence.module';
@@ -60,4 +61,8 @@ import { TrustedContactsService } from './sharing/trusted-contacts.service';
   ],
   exports: [SafetyErasureService],
 })
-export class SafetyModule {}
+export class SafetyModule implements NestModule {
+  configure(consumer: MiddlewareConsumer): void {
+    consumer.apply(compression()).forRoutes(FollowController);
+  }
+}

@@ -19,6 +19,7 @@ import { listTrustedContacts } from './trusted-contacts.service';
 
 interface ContactAlert {
   senderId: string;
+  mentionedUserId?: string | null;
   quota: SmsQuota;
   formatHeadline: (language: Language) => string;
   car: Car | null;
@@ -69,6 +70,7 @@ export class ContactAlertsService implements OnModuleInit {
     const { url } = await this.shareLinks.ensureTripLink(tx, sender.id, trip.id);
     await this.sendAlerts(tx, contacts, {
       senderId: sender.id,
+      mentionedUserId: trip.driverId,
       quota: 'trip',
       formatHeadline: (language) => SAFETY_TEXTS[language].formatNightTrip(sender.name),
       car: trip.car,
@@ -81,7 +83,7 @@ export class ContactAlertsService implements OnModuleInit {
     contacts: TrustedContactRow[],
     alert: ContactAlert,
   ): Promise<number> {
-    const { senderId, quota, formatHeadline, car, url } = alert;
+    const { senderId, mentionedUserId, quota, formatHeadline, car, url } = alert;
     const remainingCount = await this.smsQuota.getRemainingCount(tx, senderId, quota);
     let sentCount = 0;
     for (const { phone, language } of contacts.slice(0, remainingCount)) {
@@ -91,7 +93,8 @@ export class ContactAlertsService implements OnModuleInit {
         car && texts.formatPlate(car.plate),
         texts.formatLink(url),
       );
-      if (await this.smsQuota.sendSms(tx, senderId, quota, { to: phone, text })) sentCount += 1;
+      if (await this.smsQuota.sendSms(tx, senderId, quota, { to: phone, text, mentionedUserId }))
+        sentCount += 1;
     }
     return sentCount;
   }

@@ -42,11 +42,16 @@ export class RiderAlertsService implements OnModuleInit {
   }
 
   private async alertRider(tx: Transaction, transition: TripTransition): Promise<void> {
-    const { riderPhone, passenger } = transition.after;
+    const { riderPhone, passenger, driverId } = transition.after;
     if (!riderPhone) return;
     const riderAccount = await findUserByContact(tx.db, riderPhone);
     const text = await this.composeAlert(tx, transition, (riderAccount ?? passenger).language);
-    if (text) await this.smsQuota.sendSms(tx, passenger.id, 'trip', { to: riderPhone, text });
+    if (text)
+      await this.smsQuota.sendSms(tx, passenger.id, 'trip', {
+        to: riderPhone,
+        text,
+        mentionedUserId: driverId,
+      });
   }
 
   private async composeAlert(

@@ -6,7 +6,7 @@ import { Clock } from '../../common/clock';
 import { SweeperService } from '../../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../../database/database.service';
 import { smsUsage, type SmsQuota } from '../../database/schema/sharing';
-import { OutboxService } from '../../messaging/outbox.service';
+import { OutboxService, type OutboxMessage } from '../../messaging/outbox.service';
 
 /** SOS texts have their own quota, so that ordinary use can never exhaust it. */
 const QUOTAS: Record<SmsQuota, { limit: number; windowMs: number }> = {
@@ -52,7 +52,7 @@ export class SmsQuotaService implements OnModuleInit {
     tx: Transaction,
     userId: string,
     quota: SmsQuota,
-    sms: { to: string; text: string },
+    sms: Pick<OutboxMessage, 'to' | 'text' | 'mentionedUserId'>,
   ): Promise<boolean> {
     if (!this.adapters.sms) return false;
     await tx.db
