@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { operator } from '../../mobile/src/i18n/en/operator';
-import { expect, t } from '../support';
+import { expect, getButton, t } from '../support';
 
 export async function openDeskPage(page: Page, name: keyof typeof operator.pages) {
   await page
@@ -10,10 +10,6 @@ export async function openDeskPage(page: Page, name: keyof typeof operator.pages
   await expect(
     page.getByRole('heading', { name: t(`operator.pages.${name}`), exact: true }),
   ).toBeVisible();
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** A pressable table row or alert that contains every one of `texts`. */

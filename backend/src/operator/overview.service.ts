@@ -1,5 +1,6 @@
 import {
   addMs,
+  getAddisDay,
   SEARCH_ALERT_LEAD_MS,
   SECOND_MS,
   TRIP_ALERT_KINDS,
@@ -15,6 +16,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { Clock } from '../common/clock';
 import { DatabaseService } from '../database/database.service';
 import { trips } from '../database/schema/trips';
+import { summarizeRequests } from '../reports/request-figures.queries';
 import { ExpiringValue } from './expiring-value';
 import { loadOperatorTripViewer } from './operator-trip.view';
 
@@ -83,6 +85,11 @@ export class OverviewService {
   }
 
   private async loadTodayFigures(): Promise<TodayFigures> {
-    return { medianWaitSeconds: null, servedShare: null };
+    const today = getAddisDay(this.clock.now());
+    const { medianWaitSeconds, servedShare } = await summarizeRequests(this.database.db, {
+      from: today,
+      to: today,
+    });
+    return { medianWaitSeconds, servedShare };
   }
 }

@@ -14,6 +14,8 @@ import { OperatorsScreen } from '../screens/Operator/operators/OperatorsScreen';
 import { PastTripsScreen } from '../screens/Operator/pastTrips/PastTripsScreen';
 import { PeopleScreen } from '../screens/Operator/people/PeopleScreen';
 import { PersonScreen } from '../screens/Operator/people/PersonScreen';
+import { PlaceEditorScreen, PlacesScreen } from '../screens/Operator/places';
+import { ReportsScreen } from '../screens/Operator/reports';
 import type { OperatorParamList, OperatorRoute } from '../screens/Operator/routes';
 import { OperatorTripScreen } from '../screens/Operator/trip/OperatorTripScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -81,6 +83,9 @@ export function OperatorStack(): ReactElement {
       <Stack.Screen name="Person" component={PersonScreen} />
       <Stack.Screen name="PastTrips" component={PastTripsScreen} />
       <Stack.Screen name="OperatorTrip" component={OperatorTripScreen} />
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
       <Stack.Screen name="FareSettings" component={FareSettingsScreen} />
       <Stack.Screen name="Operators" component={OperatorsScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />

@@ -25,5 +25,5 @@ export function FigureCards({ figures }: FigureCardsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexBasis: 130 },
+  card: { flexBasis: 110 },
 });

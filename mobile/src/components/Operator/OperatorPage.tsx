@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsWideScreen } from '../../hooks/useIsWideScreen';
+import { sizes } from '../../theme';
 import { Column, Row } from '../Flex';
 import { MenuButton } from '../MenuButton';
 import { Screen } from '../Screen';
@@ -20,9 +22,20 @@ export function OperatorPage({ actions, ...screenProps }: OperatorPageProps): Re
     <Screen
       fullWidth
       headerLeft={!isWideScreen && !screenProps.onBack && <MenuButton />}
-      headerRight={isWideScreen && actions && <Row gap="sm">{actions}</Row>}
+      headerRight={
+        isWideScreen && (
+          <Row gap="sm" style={styles.actions}>
+            {actions}
+          </Row>
+        )
+      }
       footer={!isWideScreen && actions && <Column gap="sm">{actions}</Column>}
       {...screenProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the title at the same height on pages without actions.
+  actions: { minHeight: sizes.touchTarget },
+});

@@ -43,6 +43,7 @@ export function TablePage<Item extends { id: string }>({
         renderItem={({ item, index }) => (
           <TableRow item={item} isLast={index === rowCount - 1} {...layout} />
         )}
+        ItemSeparatorComponent={null}
         ListHeaderComponent={
           <>
             {header ? <Column style={styles.header}>{header}</Column> : null}

@@ -48,6 +48,7 @@ export const operator: typeof english.operator = {
     served: 'ዛሬ የተስተናገዱ',
     sampled: 'ከ{{total}} መኪኖች {{shown}} ይታያሉ',
     needsYou: 'አሁን ትኩረት የሚሹ',
+    showAll: 'ሁሉንም {{value}} ይመልከቱ',
     allClear: 'አስቸኳይ ነገር የለም',
     allClearHint: 'ማንቂያዎች እንደ አስቸኳይነታቸው እዚህ ይታያሉ።',
     searchFailing: 'ሹፌር አልተገኘችም · {{time}} ቀርቷል',
@@ -113,7 +114,7 @@ export const operator: typeof english.operator = {
     },
     end: {
       label: 'ጉዞውን ያጠናቅቁ',
-      hint: 'የሹፌሯ ስልክ ሲጠፋ ይጠቀሙ። ክፍያው ለሁለቱም ወገን ይነገራል፤ በኋላም ማስተካከል ይችላሉ።',
+      hint: 'የሹፌሯ ስልክ ሲጠፋ ይጠቀሙ። ክፍያው እስከ መጨረሻው ምልክት ይሰላል፤ በኋላም ማስተካከል ይችላሉ። ለሁለቱም ወገን ይነገራል።',
     },
     review: { label: 'ታይቷል ይበሉ', hint: 'ጉዞው እንዳለ ሆኖ ከዝርዝርዎ ይወጣል።' },
     fare: { label: 'ክፍያውን ያስተካክሉ', hint: 'ክፍያው አሁን {{fare}} ነው። ለሁለቱም ወገን ይነገራል።' },

@@ -46,6 +46,7 @@ export const operator = {
     served: 'Requests served today',
     sampled: 'Showing {{shown}} of {{total}} cars',
     needsYou: 'Needs you now',
+    showAll: 'Show all {{value}}',
     allClear: 'Nothing needs you',
     allClearHint: 'Alerts appear here, most urgent first.',
     searchFailing: 'No driver yet · {{time}} left',
@@ -111,7 +112,7 @@ export const operator = {
     },
     end: {
       label: 'End the trip',
-      hint: 'For a driver whose phone has died. Both sides are told the fare, which you can then correct.',
+      hint: 'For a driver whose phone has died. The fare counts up to its last signal, and you can then correct it. Both sides are told.',
     },
     review: { label: 'Mark as checked', hint: 'The trip stays as it is and leaves your list.' },
     fare: { label: 'Correct the fare', hint: 'The fare is now {{fare}}. Both sides are told.' },

@@ -62,12 +62,12 @@ export function ApplicationDocuments({ application }: ApplicationDocumentsProps)
             label: t('operator.applications.gender'),
             value: t(`operator.applications.${application.genderDeclared}`),
           },
+          ...getCarDetails(application),
           { label: t('operator.labels.licenceNo'), value: application.licenceNo },
           {
             label: t('operator.labels.licenceExpiry'),
             value: <LicenceExpiry inBothCalendars day={application.licenceExpiry} />,
           },
-          ...getCarDetails(application),
         ]}
       />
     </Panel>

@@ -4,9 +4,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { DestinationMarker, MapCamera, PickupMarker, RouteLine } from '../../../components/Map';
+import {
+  DestinationMarker,
+  MapCamera,
+  MapCard,
+  PickupMarker,
+  RouteLine,
+} from '../../../components/Map';
 import { Notice } from '../../../components/Notice';
-import { MapCard } from '../../../components/Operator/MapCard';
 import { QuoteSummary } from '../../../components/Passenger/QuoteSummary';
 import { useQuote } from '../../../hooks/useBookingQueries';
 import { useIsWideScreen } from '../../../hooks/useIsWideScreen';
@@ -48,7 +53,7 @@ export function BookingPreview({
           {t(isSmsEnabled ? 'operator.booking.smsHint' : 'operator.booking.noSmsHint')}
         </AppText>
       </Card>
-      <MapCard>
+      <MapCard large>
         <MapCamera points={stops} />
         {pickup && destination && <RouteLine points={stops} />}
         {pickup && <PickupMarker position={pickup} />}

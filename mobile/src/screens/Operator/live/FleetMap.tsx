@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Flex';
-import { AlertMarker, DotLayer, type MapDot } from '../../../components/Map';
-import { MapCard } from '../../../components/Operator/MapCard';
+import { AlertMarker, DotLayer, MapCard, type MapDot } from '../../../components/Map';
 import { useOpenIncidents } from '../../../hooks/useIncidents';
 import { useFleet } from '../../../hooks/useOperatorTrips';
 import { formatInteger } from '../../../i18n';
@@ -41,7 +40,7 @@ export function FleetMap(): ReactElement {
 
   return (
     <View>
-      <MapCard>
+      <MapCard large>
         <DotLayer dots={dots} />
         {incidents.map(
           ({ id, urgent, position }) =>

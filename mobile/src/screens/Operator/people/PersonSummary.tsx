@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Flex';
 import { CallButton } from '../../../components/Operator/CallButton';
+import { Columns } from '../../../components/Operator/Columns';
 import { DetailList } from '../../../components/Operator/DetailList';
 import { formatPersonName } from '../../../components/Operator/personName';
 import { SuspensionButton } from '../../../components/Operator/SuspensionButton';
@@ -47,7 +48,7 @@ export function PersonSummary({ person }: PersonSummaryProps): ReactElement {
           onPress={() => navigation.navigate('ApplicationReview', { userId: person.id })}
         />
       )}
-      <Row wrap gap="sm">
+      <Columns>
         <Button
           size="small"
           variant="secondary"
@@ -56,7 +57,7 @@ export function PersonSummary({ person }: PersonSummaryProps): ReactElement {
           onPress={() => navigation.navigate('PastTrips', { userId: person.id })}
         />
         <SuspensionButton person={person} />
-      </Row>
+      </Columns>
     </Card>
   );
 }

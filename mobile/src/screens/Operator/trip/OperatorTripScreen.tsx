@@ -10,14 +10,13 @@ import { Row } from '../../../components/Flex';
 import { Notice } from '../../../components/Notice';
 import { Columns } from '../../../components/Operator/Columns';
 import { DetailList } from '../../../components/Operator/DetailList';
-import { MapCard } from '../../../components/Operator/MapCard';
 import { OperatorPage } from '../../../components/Operator/OperatorPage';
 import { Panel } from '../../../components/Operator/Panel';
 import { TripTimeline } from '../../../components/Operator/TripTimeline';
 import { QueryFallback } from '../../../components/States';
 import { FareBreakdown, StopsCard, TripStatusBadge } from '../../../components/Trip';
 import { TripTrackLayers } from '../../../components/Trip/TripTrackMap';
-import { CarMarker } from '../../../components/Map';
+import { CarMarker, MapCard } from '../../../components/Map';
 import { useOperatorTrip } from '../../../hooks/useOperatorTrips';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { formatBirr, formatKm, formatMinutes } from '../../../i18n';
@@ -62,7 +61,7 @@ function TripSummary({ trip }: TripSectionProps): ReactElement {
 
   return (
     <>
-      <Row wrap justify="space-between">
+      <Row wrap>
         <Row wrap gap="sm" style={styles.status}>
           <TripStatusBadge status={trip.status} />
           {trip.lateCancel && <Badge tone="danger" label={t('operator.trip.lateCancel')} />}
@@ -92,15 +91,15 @@ function TripRoute({ trip }: TripSectionProps): ReactElement {
   return (
     <>
       <StopsCard pickup={trip.pickup} destination={trip.destination} />
+      {trip.finalFare !== null && <FareBreakdown trip={trip} showTotal />}
       <Card>
         {trip.scheduledFor && <PickupTime time={trip.scheduledFor} />}
         <DetailList details={details} />
       </Card>
-      <MapCard>
+      <MapCard large>
         <TripTrackLayers trip={trip} points={trip.track} />
         {trip.carPosition && <CarMarker position={trip.carPosition} />}
       </MapCard>
-      {trip.finalFare !== null && <FareBreakdown trip={trip} showTotal />}
     </>
   );
 }
@@ -127,5 +126,6 @@ function TripHistory({ trip }: TripSectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { maxWidth: '100%' },
+  // Takes nearly all spare width, so that the buttons grow only on a line of their own.
+  status: { flexGrow: 100, maxWidth: '100%' },
 });

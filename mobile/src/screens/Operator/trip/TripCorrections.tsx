@@ -59,6 +59,6 @@ export function TripCorrections({ trip }: TripCorrectionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { maxWidth: '100%' },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
   button: { flexGrow: 1 },
 });
