@@ -10,6 +10,11 @@ const APPLICATION_ID = 'et.adey.app';
 const resolvePath = (relativePath) => path.join(__dirname, relativePath);
 const notificationIcon = resolvePath('assets/notification-icon.png');
 
+// This plugin only uploads source maps, and it fails a release build that has no Sentry project.
+const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+const sentryPlugins =
+  organization && project ? [['@sentry/react-native/expo', { organization, project }]] : [];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Adey',
@@ -40,7 +45,10 @@ module.exports = {
     },
     // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: {
     output: 'single',
@@ -48,6 +56,7 @@ module.exports = {
     themeColor: backgroundColor,
   },
   plugins: [
+    resolvePath('config/without-unused-ios-capabilities.js'),
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
@@ -93,5 +102,6 @@ module.exports = {
       resolvePath('config/with-release-settings-check.js'),
       ['ANDROID_MAPS_SDK_KEY', 'EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_MAPBOX_TOKEN'],
     ],
+    ...sentryPlugins,
   ],
 };

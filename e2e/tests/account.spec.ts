@@ -102,7 +102,7 @@ test('Settings saves the profile and its photo', async ({ server, openApp }) => 
     t('common.photo.action', { action: t('common.photo.choose'), label }),
   ).click();
   await (await fileChooser).setFiles(createPhotoFile());
-  await expect(getButton(page, t('settings.profile.removePhoto'))).toBeEnabled();
+  await expect(getButton(page, t('common.photo.remove'))).toBeEnabled();
   await page.getByLabel(t('auth.profile.name')).fill('Hana Girma');
   await page.getByLabel(t('auth.profile.phone')).fill('+251 (0)711-234-567');
   await getButton(page, t('common.save')).click();
@@ -115,13 +115,13 @@ test('Settings saves the profile and its photo', async ({ server, openApp }) => 
   await captureScreen(page, 'settings');
 });
 
-test('a language chosen in Settings is saved to the account', async ({ server, openApp }) => {
+test('a language chosen by keyboard is saved to the account', async ({ server, openApp }) => {
   const [language, name] =
     LANGUAGE === 'en' ? (['am', 'አማርኛ'] as const) : (['en', 'English'] as const);
   const passenger = await server.createPassenger();
   const { page } = await openApp(passenger, { path: 'settings' });
 
-  await page.getByRole('radio', { name }).click();
+  await page.getByRole('radio', { name }).press('Space');
   await expect.poll(async () => (await passenger.get<User>('/account')).language).toBe(language);
 
   await page.reload();

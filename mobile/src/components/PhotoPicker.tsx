@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { FieldError } from './FieldError';
 import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
 import { PrivatePhoto } from './PrivatePhoto';
 
 interface PhotoPickerProps {
@@ -24,6 +26,7 @@ interface PhotoPickerProps {
   /** The photo on the server, shown until `value` is set. */
   savedPhotoUrl?: string | null;
   onChange: (photo: UploadFile) => void;
+  onRemove?: () => void;
   /** Awaited before the picker opens, since Android may kill the app while it is open. */
   onBeforeOpen?: () => Promise<void> | void;
   /** An error code or translated text. */
@@ -42,6 +45,7 @@ export function PhotoPicker({
   value,
   savedPhotoUrl,
   onChange,
+  onRemove,
   onBeforeOpen,
   error,
 }: PhotoPickerProps): ReactElement {
@@ -85,6 +89,15 @@ export function PhotoPicker({
             </AppText>
           ) : null}
         </Column>
+        {onRemove && (
+          <IconButton
+            variant="plain"
+            icon={Trash}
+            color="textMuted"
+            label={t('common.photo.remove')}
+            onPress={onRemove}
+          />
+        )}
       </Row>
       <Row gap="sm" wrap>
         {ACTIONS.map(({ action, icon }) => (

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { SPACE_KEY_PROPS } from './spaceKey';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,6 +19,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
       role="button"
       disabled={disabled}
       style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
+      {...SPACE_KEY_PROPS}
       {...pressableProps}
     />
   );

@@ -34,6 +34,7 @@ export const common: typeof english = {
   photo: {
     take: 'ፎቶ ያንሱ',
     choose: 'ፎቶ ይምረጡ',
+    remove: 'ፎቶውን ያስወግዱ',
     action: '{{action}}፦ {{label}}',
     cameraDenied: 'በስልክዎ ቅንብሮች ካሜራውን ይፍቀዱ ወይም ፎቶ ይምረጡ።',
     failed: 'ፎቶው አልተከፈተም። ሌላ ይሞክሩ።',

@@ -10,7 +10,6 @@ export const settings: typeof english = {
     photo: 'የመገለጫ ፎቶ',
     photoHint: 'ፊትዎን በግልጽ የሚያሳይ ፎቶ',
     savingPhoto: 'ፎቶዎ እየተቀመጠ ነው…',
-    removePhoto: 'ፎቶውን ያስወግዱ',
   },
   review: {
     title: 'ይህ አዲስ ማረጋገጫ ያስፈልገዋል',

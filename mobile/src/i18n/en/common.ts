@@ -35,6 +35,7 @@ export const common = {
   photo: {
     take: 'Take photo',
     choose: 'Choose photo',
+    remove: 'Remove photo',
     action: '{{action}}: {{label}}',
     cameraDenied: 'Allow the camera in your phone’s settings, or choose a photo.',
     failed: 'That photo could not be opened. Try another.',

@@ -8,7 +8,6 @@ export const settings = {
     photo: 'Profile photo',
     photoHint: 'A clear photo of your face',
     savingPhoto: 'Saving your photo…',
-    removePhoto: 'Remove photo',
   },
   review: {
     title: 'This needs a new approval',

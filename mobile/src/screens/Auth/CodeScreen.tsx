@@ -1,4 +1,4 @@
-import { CODE_RESEND_INTERVAL_MS, normalizeCode, SECOND_MS } from '@adey/core';
+import { CODE_LENGTH, CODE_RESEND_INTERVAL_MS, normalizeCode, SECOND_MS } from '@adey/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -67,6 +67,7 @@ export function CodeScreen({ codeRequest, onBack }: CodeScreenProps): ReactEleme
         name="code"
         rules={{ onChange: submitCompleteCode }}
         label={t('auth.code.label')}
+        placeholder={'•'.repeat(CODE_LENGTH)}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -54,6 +54,7 @@ export function ProfilePhoto({ user }: ProfileProps): ReactElement {
         value={isSuccess ? null : submittedPhoto}
         savedPhotoUrl={user.photoUrl}
         onChange={changePhoto}
+        onRemove={canRemovePhoto ? () => savePhoto(null) : undefined}
         error={error?.code}
       />
       {error?.isTransient && (
@@ -62,15 +63,6 @@ export function ProfilePhoto({ user }: ProfileProps): ReactElement {
           size="small"
           label={t('common.retry')}
           onPress={() => savePhoto(submittedPhoto)}
-        />
-      )}
-      {canRemovePhoto && (
-        <Button
-          variant="ghost"
-          size="small"
-          label={t('settings.profile.removePhoto')}
-          disabled={isPending}
-          onPress={() => savePhoto(null)}
         />
       )}
     </>
