@@ -54,13 +54,15 @@ export function MapSurface({
       onPress={(event) => onPress?.(fromCoordinate(event.nativeEvent.coordinate))}
       onRegionChangeComplete={(region) => onCenterChange?.(fromCoordinate(region))}
     >
-      <UrlTile
-        testID="map-tiles"
-        urlTemplate={tileUrl}
-        maximumNativeZ={MAX_ZOOM}
-        shouldReplaceMapContent
-        zIndex={-1}
-      />
+      {tileUrl !== '' && (
+        <UrlTile
+          testID="map-tiles"
+          urlTemplate={tileUrl}
+          maximumNativeZ={MAX_ZOOM}
+          shouldReplaceMapContent
+          zIndex={-1}
+        />
+      )}
       {children}
     </MapView>
   );

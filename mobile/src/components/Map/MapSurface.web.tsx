@@ -30,7 +30,7 @@ export function MapSurface({
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
     }).fitBounds(latLngBounds(CITY_BOUNDS.southWest, CITY_BOUNDS.northEast));
-    tileLayer(tileUrl).addTo(createdMap).getContainer()?.setAttribute('data-testid', 'map-tiles');
+    if (tileUrl !== '') tileLayer(tileUrl).addTo(createdMap);
     // A screen below the top of the navigation stack has no size.
     const resizeObserver = new ResizeObserver(() => {
       if (container.clientHeight > 0) createdMap.invalidateSize();

@@ -25,6 +25,7 @@ export interface MapSurfaceHandle {
 
 export interface MapSurfaceProps {
   ref: Ref<MapSurfaceHandle>;
+  /** Empty in a build with no tile source. */
   tileUrl: string;
   label: string;
   /** Called when the user, and not `fitBounds`, moves the camera. */

@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import testConfig from './playwright.config';
+
+export default defineConfig(testConfig, { testDir: 'readme' });
