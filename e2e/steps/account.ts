@@ -1,7 +1,6 @@
 import type { SignUpRequest } from '@adey/core';
 import type { Page } from '@playwright/test';
-import { expect, t } from '../support';
-import { getButton } from './driver';
+import { expect, getButton, t } from '../support';
 
 export type ReadCode = (contact: string) => Promise<string>;
 

@@ -1,10 +1,10 @@
 import type { User } from '@adey/core';
 import { enterCode, requestCode, signIn, signUp } from '../steps/account';
-import { getButton } from '../steps/driver';
 import {
   captureScreen,
   createPhotoFile,
   expect,
+  getButton,
   getTranslator,
   LANGUAGE,
   t,

@@ -33,7 +33,9 @@ function readLibraryPermissions() {
     )
     .filter((manifestPath) => existsSync(manifestPath))
     .flatMap(
-      (manifestPath) => readFileSync(manifestPath, 'utf8').match(/android\.permission\.\w+/g) ?? [],
+      (manifestPath) =>
+        readFileSync(manifestPath, 'utf8').match(/(?<=android:name=")android\.permission\.\w+/g) ??
+        [],
     );
 }
 

@@ -23,6 +23,8 @@ const VARIANTS = {
   ghost: { surface: colors.transparent, border: colors.transparent, text: 'textMuted' },
 } as const;
 
+const TEXT_VARIANTS = { small: 'label', medium: 'button', large: 'heading' } as const;
+
 export function Button({
   label,
   variant = 'primary',
@@ -34,7 +36,6 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { surface, border, text } = VARIANTS[variant];
-  const regularTextVariant = variant === 'ghost' ? 'strong' : 'button';
 
   return (
     <Touchable
@@ -52,7 +53,8 @@ export function Button({
       {loading && <ActivityIndicator aria-hidden color={colors[text]} />}
       {!loading && Icon && <Icon size={sizes.icon} color={colors[text]} />}
       <AppText
-        variant={size === 'small' ? 'label' : regularTextVariant}
+        variant={TEXT_VARIANTS[size]}
+        weight={variant === 'ghost' ? 'bold' : undefined}
         color={text}
         align="center"
         style={styles.label}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { formatInteger } from '../i18n';
 import { textVariants, type ColorName } from '../theme';
 import { AppText } from './AppText';
@@ -19,7 +20,7 @@ interface BirrAmountProps extends Pick<FigureProps, 'variant' | 'color'> {
 /** A large number followed by a small unit. */
 export function Figure({ value, unit, variant = 'figure', color }: FigureProps): ReactElement {
   // Android applies a nested text's line height to the whole line, which would clip the number.
-  const { lineHeight } = textVariants[variant];
+  const unitStyle = Platform.OS === 'android' && { lineHeight: textVariants[variant].lineHeight };
 
   return (
     <AppText variant={variant} color={color}>
@@ -28,7 +29,7 @@ export function Figure({ value, unit, variant = 'figure', color }: FigureProps):
         <AppText
           variant={variant === 'hero' ? 'title' : 'label'}
           color={color}
-          style={{ lineHeight }}
+          style={unitStyle}
         >{` ${unit}`}</AppText>
       ) : null}
     </AppText>

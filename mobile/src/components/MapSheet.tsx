@@ -2,10 +2,17 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsWideScreen } from '../hooks/useIsWideScreen';
 import { colors, radii, sizes, spacing } from '../theme';
@@ -40,7 +47,9 @@ export function MapSheet({
   children,
 }: MapSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height - insets.top - TOP_CLEARANCE;
+  const topInset = insets.top + TOP_CLEARANCE;
+  const [layerHeight, setLayerHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const isWideScreen = useIsWideScreen();
   const isMotionReduced = useReducedMotion();
   const animationConfigs = useMemo(
@@ -49,16 +58,24 @@ export function MapSheet({
   );
   useHardwareBack(onClose);
 
+  useEffect(() => {
+    if (layerHeight === 0 || contentHeight === 0) return;
+    onHeightChange?.(Math.min(layerHeight - topInset, contentHeight + HANDLE_HEIGHT));
+  }, [contentHeight, layerHeight, topInset, onHeightChange]);
+
   return (
-    <View style={[styles.layer, modal && styles.modalLayer]} accessibilityViewIsModal={modal}>
+    <View
+      style={[styles.layer, modal && styles.modalLayer]}
+      accessibilityViewIsModal={modal}
+      onLayout={({ nativeEvent }) => setLayerHeight(nativeEvent.layout.height)}
+    >
       {modal && <Backdrop onPress={onClose} />}
       <View style={[styles.column, isWideScreen && styles.wideColumn]}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          maxDynamicContentSize={maxHeight}
-          topInset={insets.top}
+          topInset={topInset}
           // The library's own reduced-motion path can leave a remounted sheet off screen,
           // so reduced motion runs a 1 ms animation instead.
           overrideReduceMotion={ReduceMotion.Never}
@@ -74,9 +91,7 @@ export function MapSheet({
             <View
               role={modal ? 'dialog' : 'region'}
               aria-label={label}
-              onLayout={({ nativeEvent }) =>
-                onHeightChange?.(Math.min(maxHeight, nativeEvent.layout.height + HANDLE_HEIGHT))
-              }
+              onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
               style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
             >
               {modal && <OverlayHeader title={label} onClose={onClose} />}
