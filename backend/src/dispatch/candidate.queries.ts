@@ -81,6 +81,20 @@ const findCandidateQuery = definePreparedQuery('find_nearest_candidate', (db) =>
     .limit(1),
 );
 
+const listWaitingSearchesQuery = definePreparedQuery('list_waiting_searches', (db) =>
+  db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(
+      and(
+        isNotNull(trips.searchExpiresAt),
+        sql`not exists (
+          select from ${tripOffers} where ${IS_PENDING_OFFER} and ${tripOffers.tripId} = ${trips.id}
+        )`,
+      ),
+    ),
+);
+
 const findMatchableSearchQuery = definePreparedQuery('find_matchable_search', (db) =>
   db
     .select({ id: trips.id })
@@ -88,9 +102,9 @@ const findMatchableSearchQuery = definePreparedQuery('find_matchable_search', (d
     .where(
       and(
         isNotNull(trips.searchExpiresAt),
-        sql`${trips.id} <> all(${sql.placeholder('excludedIds')})`,
-        sql`not exists (select from ${tripOffers} where ${IS_PENDING_OFFER} and ${tripOffers.tripId} = ${trips.id})`,
-        sql`exists (select from ${driverPresence} where ${CAN_RECEIVE_OFFER})`,
+        sql`${trips.id} = any(${sql.placeholder('tripIds')})`,
+        // Unlike EXISTS, this is never planned as a join of every search with every driver.
+        sql`(select true from ${driverPresence} where ${CAN_RECEIVE_OFFER} limit 1)`,
       ),
     )
     .orderBy(trips.searchExpiresAt)
@@ -115,16 +129,22 @@ export async function findNearestCandidate(
   return undefined;
 }
 
-/** Returns the oldest search that has no pending offer and has a driver to offer it to. */
+/** Returns the ids of the searches that have no pending offer. */
+export async function listWaitingSearchIds(db: Executor): Promise<string[]> {
+  const searches = await listWaitingSearchesQuery(db).execute();
+  return searches.map(({ id }) => id);
+}
+
+/** Returns the oldest search among `tripIds` that has a driver to be offered to. */
 export async function findMatchableSearch(
   db: Executor,
-  excludedIds: string[],
+  tripIds: string[],
   now: Date,
 ): Promise<{ id: string } | undefined> {
   const [search] = await findMatchableSearchQuery(db).execute({
     ...getTimeParameters(now),
     radiusKm: WIDE_SEARCH_RADIUS_KM,
-    excludedIds,
+    tripIds,
   });
   return search;
 }

@@ -7,7 +7,7 @@ import { definePreparedQuery } from '../database/prepared-query';
 import { tripOffers } from '../database/schema/offers';
 import { trips } from '../database/schema/trips';
 import { tryLockTrip } from '../trips/trip.queries';
-import { findMatchableSearch } from './candidate.queries';
+import { findMatchableSearch, listWaitingSearchIds } from './candidate.queries';
 import { DispatchService } from './dispatch.service';
 import { IS_PENDING_OFFER } from './offer.queries';
 
@@ -55,11 +55,11 @@ export class DispatchSweepService implements OnModuleInit {
 
   /** Queries again after each offer, so that one free driver costs one round, not one per search. */
   private async matchWaitingSearches(): Promise<void> {
-    const attemptedIds: string[] = [];
-    for (;;) {
-      const search = await findMatchableSearch(this.database.db, attemptedIds, this.clock.now());
+    const waitingIds = new Set(await listWaitingSearchIds(this.database.db));
+    while (waitingIds.size > 0) {
+      const search = await findMatchableSearch(this.database.db, [...waitingIds], this.clock.now());
       if (!search) return;
-      attemptedIds.push(search.id);
+      waitingIds.delete(search.id);
       await this.advanceSearches([search]);
     }
   }

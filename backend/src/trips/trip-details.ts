@@ -17,6 +17,18 @@ const listPartiesQuery = definePreparedQuery('list_trip_parties', (db) =>
     .where(sql`${users.id} = any(${sql.placeholder('ids')})`),
 );
 
+// PostgreSQL plans an array parameter anew on each call, and this runs on every transition.
+const findTwoPartiesQuery = definePreparedQuery('find_two_trip_parties', (db) =>
+  db
+    .select()
+    .from(users)
+    .where(sql`${users.id} in (${sql.placeholder('passengerId')}, ${sql.placeholder('driverId')})`),
+);
+
+function indexById(parties: UserRow[]): Map<string, UserRow> {
+  return new Map(parties.map((user) => [user.id, user]));
+}
+
 export async function loadTripParties(
   db: Executor,
   tripRows: TripRow[],
@@ -24,8 +36,7 @@ export async function loadTripParties(
   const ids = tripRows.flatMap(({ passengerId, driverId }) =>
     driverId ? [passengerId, driverId] : [passengerId],
   );
-  const parties = await listPartiesQuery(db).execute({ ids });
-  return new Map(parties.map((user) => [user.id, user]));
+  return indexById(await listPartiesQuery(db).execute({ ids }));
 }
 
 export function attachParties(trip: TripRow, partiesById: Map<string, UserRow>): TripDetails {
@@ -36,5 +47,5 @@ export function attachParties(trip: TripRow, partiesById: Map<string, UserRow>):
 }
 
 export async function loadTripDetails(db: Executor, trip: TripRow): Promise<TripDetails> {
-  return attachParties(trip, await loadTripParties(db, [trip]));
+  return attachParties(trip, indexById(await findTwoPartiesQuery(db).execute(trip)));
 }
