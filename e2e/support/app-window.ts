@@ -29,7 +29,7 @@ export interface AppWindow {
   close(): Promise<Error[]>;
 }
 
-function toGeolocation({ lat, lng }: LatLng): Geolocation {
+export function toGeolocation({ lat, lng }: LatLng): Geolocation {
   return { latitude: lat, longitude: lng, accuracy: 5 };
 }
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { ROOT_DIRECTORY, WEB_BUILD_DIRECTORY } from './paths';
 
 const INPUT_DIRECTORIES = ['core/src', 'mobile'];
-const IGNORED_NAMES = /^(node_modules|dist|test|android|ios|\..*)$|\.(test|spec)\.tsx?$/;
+const IGNORED_NAMES = /^(node_modules|dist|dist-all|test|android|ios|\..*)$|\.(test|spec)\.tsx?$/;
 const HASH_FILE = path.join(WEB_BUILD_DIRECTORY, 'inputs.sha256');
 
 function listInputFiles(directory: string): string[] {

@@ -1,3 +1,14 @@
+/* Downloaded only by a browser that has no Ethiopic font of its own. */
+@font-face {
+  font-family: Ethiopic;
+  font-display: swap;
+  font-weight: 500 900;
+  src:
+    local('Noto Sans Ethiopic'), local('Kefa'), local('Ebrima'),
+    url('/follow-assets/ethiopic.woff2');
+  unicode-range: U+1200-139F;
+}
+
 :root {
   --background: #09090b;
   --sheet: #121212;
@@ -29,7 +40,7 @@ body {
   font:
     500 16px/1.4 Inter,
     system-ui,
-    'Noto Sans Ethiopic',
+    Ethiopic,
     sans-serif;
 }
 
@@ -124,6 +135,10 @@ h1,
   margin: 0;
   font-size: 24px;
   font-weight: 800;
+}
+
+h1 {
+  flex: 1;
 }
 
 #eta,

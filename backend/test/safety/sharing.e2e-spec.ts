@@ -184,13 +184,14 @@ describe('the follow page', () => {
     const linkPath = await shareTrip(passenger, trip);
     const { text } = await server.anonymous.get(linkPath);
     const assetPaths = [...text.matchAll(/(?:src|href)="(\/[^"]+)"/g)].map((match) => match[1]!);
+    assetPaths.push('/follow-assets/ethiopic.woff2');
     for (const path of assetPaths) await server.anonymous.get(path).expect(200);
 
     const sizes = await Promise.all(
       [linkPath, `${linkPath}/state?lang=en`, ...assetPaths].map(getTransferredBytes),
     );
 
-    expect(assetPaths).toHaveLength(4);
+    expect(assetPaths).toHaveLength(5);
     expect(sizes.reduce((total, size) => total + size)).toBeLessThan(150_000);
   });
 });

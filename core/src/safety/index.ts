@@ -1,3 +1,4 @@
+export * from './coordinates';
 export * from './events';
 export * from './incident-types';
 export * from './limits';

@@ -1,4 +1,4 @@
-import { SECOND_MS, type Trip } from '@adey/core';
+import { formatCoordinates, SECOND_MS, type Trip } from '@adey/core';
 import { openSmsComposer } from '../device/smsComposer';
 import { i18n } from '../i18n';
 import { useConnectionStore } from '../store/connectionStore';
@@ -22,8 +22,7 @@ function formatSosSms(name: string, trip: Trip | null): string {
   if (trip?.driver) sentences.push(i18n.t('safety.sos.sms.plate', { plate: trip.driver.plate }));
   const position = getOwnPosition() ?? (trip && useTripPositionStore.getState().positions[trip.id]);
   if (position) {
-    const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
-    sentences.push(i18n.t('safety.sos.sms.position', { coordinates }));
+    sentences.push(i18n.t('safety.sos.sms.position', { coordinates: formatCoordinates(position) }));
   }
   return sentences.join(' ');
 }

@@ -15,12 +15,18 @@ interface SafetyState {
   openSheet: SafetySheet | null;
   /** The time of the latest message that the user has seen, by trip id. */
   messagesReadAt: Record<string, IsoTimestamp>;
+  /** The text of an unsent report, by trip id, so that closing the dialog does not lose it. */
+  reportDrafts: Record<string, string>;
 }
 
 export const MESSAGES_QUERY_KEY = 'messages';
 export const RIDE_CHECK_QUERY_KEY = 'rideCheck';
 
-export const useSafetyStore = create<SafetyState>(() => ({ openSheet: null, messagesReadAt: {} }));
+export const useSafetyStore = create<SafetyState>(() => ({
+  openSheet: null,
+  messagesReadAt: {},
+  reportDrafts: {},
+}));
 
 export function showSheet(openSheet: SafetySheet): void {
   useSafetyStore.setState({ openSheet });
@@ -33,6 +39,12 @@ export function closeSheet(): void {
 export function markMessageRead({ tripId, createdAt }: TripMessage): void {
   useSafetyStore.setState(({ messagesReadAt }) => ({
     messagesReadAt: { ...messagesReadAt, [tripId]: createdAt },
+  }));
+}
+
+export function saveReportDraft(tripId: string, text: string): void {
+  useSafetyStore.setState(({ reportDrafts }) => ({
+    reportDrafts: { ...reportDrafts, [tripId]: text },
   }));
 }
 

@@ -14,6 +14,10 @@ const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets/follow');
 const ASSET_PATHS = new Map([
   ['leaflet.js', require.resolve('leaflet/dist/leaflet.js')],
   ['leaflet.css', require.resolve('leaflet/dist/leaflet.css')],
+  [
+    'ethiopic.woff2',
+    require.resolve('@fontsource/noto-sans-ethiopic/files/noto-sans-ethiopic-ethiopic-700-normal.woff2'),
+  ],
   ['follow.js', path.join(ASSET_DIRECTORY, 'follow.js')],
   ['follow.css', path.join(ASSET_DIRECTORY, 'follow.css')],
 ]);

@@ -44,7 +44,8 @@ export function listMonitoredRides(db: Executor, now: Date): Promise<MonitoredRi
     .from(trips)
     .leftJoin(rideMonitors, eq(rideMonitors.tripId, trips.id))
     .leftJoin(driverPresence, eq(driverPresence.driverId, trips.driverId))
-    .where(IS_IN_PROGRESS);
+    .where(IS_IN_PROGRESS)
+    .orderBy(trips.driverId);
 }
 
 export interface StateChange {

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { blockOtherParty, reportIncident } from '../../hooks/useTripSafety';
 import { setFormErrors } from '../../i18n';
+import { saveReportDraft, useSafetyStore } from '../../store/safetyStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -32,12 +33,13 @@ function ReportForm({ tripId, isDriver }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(() => randomUUID());
   const form = useForm<{ category?: ReportCategory; text: string }>({
-    defaultValues: { text: '' },
+    defaultValues: { text: useSafetyStore.getState().reportDrafts[tripId] ?? '' },
   });
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const submitReport = form.handleSubmit((values) =>
-    reportIncident({ id, kind: 'report', tripId, ...values }).catch((error) =>
-      setFormErrors(form, error),
+    reportIncident({ id, kind: 'report', tripId, ...values }).then(
+      () => saveReportDraft(tripId, ''),
+      (error) => setFormErrors(form, error),
     ),
   );
   const categories = REPORT_CATEGORIES.filter(
@@ -71,7 +73,10 @@ function ReportForm({ tripId, isDriver }: SectionProps): ReactElement {
         control={form.control}
         name="text"
         label={t('safety.report.details')}
-        rules={createTextRules(TEXT_LIMITS)}
+        rules={{
+          ...createTextRules(TEXT_LIMITS),
+          onChange: () => saveReportDraft(tripId, form.getValues('text')),
+        }}
       />
       <FormError control={form.control} />
       <Button label={t('safety.report.submit')} loading={isSubmitting} onPress={submitReport} />

@@ -29,6 +29,7 @@ export function SafetySheet({ trip, isDeskAlerted }: SafetySheetProps): ReactEle
   const contactNames = useTrustedContacts().data?.map(({ name }) => name);
   const [openDialog, setOpenDialog] = useState<'share' | 'report' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
+  const hasHadDriver = Boolean(trip?.driver) || trip?.statusCause === 'driver_cancelled';
   useWatchOwnPosition();
 
   return (
@@ -56,7 +57,7 @@ export function SafetySheet({ trip, isDeskAlerted }: SafetySheetProps): ReactEle
             navigation.navigate('TrustedContacts');
           }}
         />
-        {trip?.driver && (
+        {hasHadDriver && (
           <ListRow
             variant="plain"
             icon={Flag}

@@ -25,6 +25,7 @@ export const incidents: typeof english = {
   emptyHint: 'SOS፣ መልስ ያላገኙ የደህንነት ጥያቄዎች፣ ምልክት ያጡ ስልኮች እና ሪፖርቶች እዚህ ይታያሉ።',
   statement: 'ሪፖርት የተደረገው',
   people: 'ሰዎች',
+  reporter: 'ያሳወቁት',
   rider: 'ተጓዥ',
   trip: 'ጉዞ',
   noPosition: 'ቦታ አልተላከም',

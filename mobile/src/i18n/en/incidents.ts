@@ -29,6 +29,7 @@ export const incidents = {
   emptyHint: 'SOS calls, unanswered ride checks, silent phones and reports appear here.',
   statement: 'What was reported',
   people: 'People',
+  reporter: 'Raised this',
   rider: 'Rider',
   trip: 'Trip',
   noPosition: 'No position was sent',

@@ -1,7 +1,9 @@
-import { filterTrack, type IncidentDetail } from '@adey/core';
+import { filterTrack, formatCoordinates, type IncidentDetail } from '@adey/core';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Flex';
 import { ListRow } from '../../../components/ListRow';
 import {
   AlertMarker,
@@ -34,8 +36,15 @@ export function IncidentLocation({ incident }: IncidentLocationProps): ReactElem
   return (
     <Panel
       title={formatIncidentPlace(incident) || t(trip ? 'incidents.trip' : 'incidents.noPosition')}
-      actions={positionAt && <IncidentAge time={positionAt} />}
     >
+      {position && (
+        <Row wrap justify="space-between">
+          <AppText variant="caption" selectable>
+            {formatCoordinates(position)}
+          </AppText>
+          {positionAt && <IncidentAge time={positionAt} />}
+        </Row>
+      )}
       {points.length > 0 && (
         <MapCard>
           <MapCamera points={points} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
 import { Divider } from '../../../components/Card';
 import { Row } from '../../../components/Flex';
 import { CallButton } from '../../../components/Operator/CallButton';
@@ -15,8 +16,9 @@ interface IncidentPeopleProps {
   incident: IncidentDetail;
 }
 
-export function IncidentPeople({ incident: { people, car } }: IncidentPeopleProps): ReactElement {
+export function IncidentPeople({ incident }: IncidentPeopleProps): ReactElement {
   const { t } = useTranslation();
+  const { people, car, reporterId } = incident;
   // On a caller's trip, the operator only made the booking.
   const involvedPeople = people.filter(({ role }) => role !== 'operator');
 
@@ -25,7 +27,12 @@ export function IncidentPeople({ incident: { people, car } }: IncidentPeopleProp
       {involvedPeople.map(({ userId, role, name, phone, status }) => (
         <Row key={role} wrap gap="sm" role="group" aria-label={formatPersonName(name)}>
           <View style={styles.identity}>
-            <AppText variant="strong">{formatPersonName(name)}</AppText>
+            <Row wrap gap="sm">
+              <AppText variant="strong">{formatPersonName(name)}</AppText>
+              {reporterId && userId === reporterId && (
+                <Badge tone="brand" label={t('incidents.reporter')} />
+              )}
+            </Row>
             <AppText variant="caption" color="textMuted" selectable>
               {[t(role === 'rider' ? 'incidents.rider' : `common.roles.${role}`), phone]
                 .filter(Boolean)

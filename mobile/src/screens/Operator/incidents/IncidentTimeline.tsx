@@ -1,9 +1,10 @@
-import { DRIVER_CANCEL_REASONS, type TimelineEntry } from '@adey/core';
+import type { TimelineEntry } from '@adey/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/Flex';
 import { formatPersonName } from '../../../components/Operator/personName';
+import { formatReason } from '../../../components/Operator/TripTimeline';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { i18n } from '../../../i18n';
 import { formatMessage } from '../../../store/safetyStore';
@@ -14,15 +15,13 @@ interface IncidentTimelineProps {
 
 function describeEntry(entry: TimelineEntry): { title: string; detail?: string | null } {
   switch (entry.type) {
-    case 'transition': {
-      const reasonCode = DRIVER_CANCEL_REASONS.find((code) => code === entry.reason);
+    case 'transition':
       return {
         title: i18n.t('incidents.timeline.transition', {
           status: i18n.t(`trip.status.${entry.status}`),
         }),
-        detail: reasonCode ? i18n.t(`operator.trip.reasons.${reasonCode}`) : entry.reason,
+        detail: entry.reason && formatReason(entry.reason),
       };
-    }
     case 'ride_check':
       return {
         title: i18n.t(`incidents.timeline.asked.${entry.party}`),
