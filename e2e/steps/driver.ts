@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { createPhotoFile, expect, t } from '../support';
+import { createPhotoFile, expect, getButton, t } from '../support';
 
 export const APPLICATION = {
   licenceNo: 'AA-204816',
@@ -8,10 +8,6 @@ export const APPLICATION = {
   carModel: 'Vitz',
   carColour: 'Silver',
 };
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getOnlineToggle(page: Page): Locator {
   return page.getByRole('switch', { name: t('driver.home.toggle') });

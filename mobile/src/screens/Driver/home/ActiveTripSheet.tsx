@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionTile } from '../../../components/ActionTile';
-import { Card } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { PickupTime } from '../../../components/DateTime';
 import { PresenceProblemNotice } from '../../../components/Driver/PresenceProblemNotice';
 import { StopLine } from '../../../components/Driver/StopLine';
@@ -54,6 +54,12 @@ export function ActiveTripSheet({ trip, onHeightChange }: ActiveTripSheetProps):
             style={styles.navigate}
           />
         </StopLine>
+        {trip.status === 'arrived' && (
+          <>
+            <Divider />
+            <StopLine kind="destination" stop={trip.destination} />
+          </>
+        )}
         {isBeforePickup && trip.scheduledFor && <PickupTime time={trip.scheduledFor} />}
       </Card>
       <TrackingNotice trip={trip} />
@@ -110,7 +116,7 @@ function TripActions({ trip }: TripProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stopCard: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  stopCard: { gap: spacing.sm, paddingVertical: spacing.md, paddingRight: spacing.md },
   navigate: {
     flexGrow: 0,
     flexShrink: 0,

@@ -54,6 +54,7 @@ export function CancelTripDialog({ trip, onClose }: CancelTripDialogProps): Reac
         icon={isSelected ? CircleCheck : Circle}
         iconColor={isSelected ? 'brand' : 'textMuted'}
         title={t(`driver.cancel.reasons.${reason}`)}
+        trailing={null}
         subtitle={unavailableHint}
         disabled={unavailableHint !== undefined}
         onPress={() => setSelectedReason(reason)}

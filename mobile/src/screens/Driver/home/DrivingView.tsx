@@ -1,5 +1,5 @@
 import { isTripLive, type DriverProfile, type Offer, type Trip } from '@adey/core';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '../../../components/MapTopBar';
@@ -23,7 +23,17 @@ interface DrivingViewProps {
 export function DrivingView({ application, trip, offer }: DrivingViewProps): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const liveTrip = trip && isTripLive(trip) ? trip : null;
-  const route = liveTrip ?? offer;
+  // Deferred and memoised, so that an offer's sheet does not wait for the map.
+  const route = useDeferredValue(liveTrip ?? offer);
+  const map = useMemo(
+    () => (
+      <>
+        <HomeMap nextStop={route && getNextStop(route)} sheetHeight={sheetHeight} />
+        <MapTopBar right={<SafetyButton />} />
+      </>
+    ),
+    [route, sheetHeight],
+  );
   useWatchOwnPosition();
 
   // An offer opens over a trip's summary, which keeps the fare to collect in view.
@@ -38,14 +48,7 @@ export function DrivingView({ application, trip, offer }: DrivingViewProps): Rea
 
   return (
     <View style={styles.screen}>
-      {trip?.status === 'completed' ? (
-        <TripSummary key={trip.id} trip={trip} />
-      ) : (
-        <>
-          <HomeMap nextStop={route && getNextStop(route)} sheetHeight={sheetHeight} />
-          <MapTopBar right={<SafetyButton />} />
-        </>
-      )}
+      {trip?.status === 'completed' ? <TripSummary key={trip.id} trip={trip} /> : map}
       {renderSheet()}
       {!offer && <TripNoticeDialog />}
     </View>

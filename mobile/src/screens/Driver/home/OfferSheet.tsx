@@ -5,7 +5,7 @@ import {
   type Offer,
 } from '@adey/core';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +26,11 @@ interface OfferSheetProps {
   onHeightChange: (height: number) => void;
 }
 
-export function OfferSheet({ offer, onHeightChange }: OfferSheetProps): ReactElement {
+/** Memoised, because reporting its height re-renders its parent. */
+export const OfferSheet = memo(function OfferSheet({
+  offer,
+  onHeightChange,
+}: OfferSheetProps): ReactElement {
   const { t } = useTranslation();
   const { id, pickup, destination, pickupKm, passenger } = offer;
   const acceptance = useMutation({ mutationFn: () => acceptOffer(id) });
@@ -78,7 +82,7 @@ export function OfferSheet({ offer, onHeightChange }: OfferSheetProps): ReactEle
       </Row>
     </MapSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },

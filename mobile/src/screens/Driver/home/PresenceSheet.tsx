@@ -22,6 +22,7 @@ import {
 } from '../../../hooks/useEarnings';
 import { useOpenPreOrders } from '../../../hooks/useOpenPreOrders';
 import { useUpcomingTrips } from '../../../hooks/useTrips';
+import { useIsOffline } from '../../../store/connectionStore';
 import type { DriverNavigation } from '../routes';
 import { OnlineToggle } from './OnlineToggle';
 
@@ -36,6 +37,7 @@ const UNKNOWN_FIGURE = '–';
 export function PresenceSheet({ application, onHeightChange }: PresenceSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<DriverNavigation>();
+  const isOffline = useIsOffline();
   const isApproved = application.approval === 'approved';
 
   return (
@@ -48,7 +50,7 @@ export function PresenceSheet({ application, onHeightChange }: PresenceSheetProp
       />
       <TodayFigures />
       <NextClaimCard />
-      {isApproved && <ScheduledOffersRow />}
+      {isApproved && !isOffline && <ScheduledOffersRow />}
     </MapSheet>
   );
 }

@@ -40,10 +40,10 @@ export function TripHeading({ trip }: TripHeadingProps): ReactElement {
         <AppText role="heading" aria-live="polite" variant="heading">
           {t(`driver.trip.${stage}`, { name: passenger.firstName })}
         </AppText>
-        <Row gap="sm" wrap>
+        <Row gap="xs" wrap>
           <RatingLabel rating={passenger.rating} />
           <AppText variant="caption" color="textMuted">
-            {t('driver.trip.estimate', { fare: formatBirr(trip.estFare) })}
+            · {t('driver.trip.estimate', { fare: formatBirr(trip.estFare) })}
           </AppText>
         </Row>
       </Column>

@@ -2,12 +2,12 @@ import type { Trip } from '@adey/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { BirrAmount } from '../../../components/Figure';
-import { Column } from '../../../components/Flex';
+import { Column, Row } from '../../../components/Flex';
 import { Notice } from '../../../components/Notice';
 import { ReportProblemButton } from '../../../components/Safety/ReportProblemButton';
 import { SafetyButton } from '../../../components/Safety/SafetyButton';
@@ -38,17 +38,17 @@ export function TripSummary({ trip }: TripSummaryProps): ReactElement {
 
   return (
     <Screen contentStyle={styles.content}>
-      <Column align="center" gap="sm">
-        <View style={styles.safetyButton}>
-          <SafetyButton />
-        </View>
+      <Row justify="flex-end">
+        <SafetyButton />
+      </Row>
+      <Column align="center" gap="xs">
         <CircleCheck size={52} color={colors.online} />
         <AppText role="heading" color="textMuted" align="center">
           {t('driver.summary.collect')}
         </AppText>
         <BirrAmount amount={trip.finalFare ?? trip.estFare} variant="hero" />
       </Column>
-      <Column>
+      <Column style={styles.details}>
         <FareBreakdown trip={trip} />
         {isProvisional && isOffline && (
           <Notice
@@ -69,6 +69,6 @@ export function TripSummary({ trip }: TripSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'space-between', gap: spacing.xl, paddingTop: spacing.lg },
-  safetyButton: { alignSelf: 'flex-end' },
+  content: { paddingTop: spacing.lg },
+  details: { flexGrow: 1 },
 });

@@ -1,0 +1,69 @@
+import {
+  CANCELS_BEFORE_BOOKING_PAUSE,
+  isFinalStatus,
+  MINUTE_MS,
+  SEARCH_TIMEOUT_MS,
+  SECOND_MS,
+  type LatLng,
+  type Trip,
+} from '@adey/core';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { pickStop } from '../../dev/demo/stops';
+import { waitUntil } from '../../dev/wait-until';
+import { SoakClient } from './soak-client';
+
+const RIDES_PER_SOS = 20;
+const RIDES_PER_CANCEL = 13;
+const MAX_ACTION_DELAY_MS = 2 * SECOND_MS;
+const RIDE_TIMEOUT_MS = SEARCH_TIMEOUT_MS + MINUTE_MS;
+
+export class SoakPassenger extends SoakClient {
+  private remainingCancelCount = CANCELS_BEFORE_BOOKING_PAUSE - 1;
+
+  async takeRide(rideIndex: number): Promise<void> {
+    const id = randomUUID();
+    const pickup = pickStop(rideIndex);
+    const isBooked = await this.updateTrip('/trips', {
+      id,
+      pickup,
+      destination: pickStop(rideIndex + 5),
+    });
+    if (!isBooked) return;
+    this.log.trips.push({ id });
+
+    await sleep(Math.random() * MAX_ACTION_DELAY_MS);
+    if (rideIndex % RIDES_PER_SOS === 0) await this.sendSos(id, pickup);
+    if (rideIndex % RIDES_PER_CANCEL === 0) await this.cancelTrip(id);
+
+    const trip = await waitUntil(
+      () => this.findEndedTrip(id),
+      `trip ${id} to end`,
+      RIDE_TIMEOUT_MS,
+    );
+    if (trip.status === 'completed') await this.rateTrip(id, trip.passengerId);
+  }
+
+  private findEndedTrip(tripId: string): Trip | undefined {
+    const trip = this.trips.get(tripId);
+    return trip && isFinalStatus(trip.status) ? trip : undefined;
+  }
+
+  private async sendSos(tripId: string, { lat, lng }: LatLng): Promise<void> {
+    const body = { id: randomUUID(), kind: 'sos', tripId, lat, lng };
+    const response = await this.callApi<{ id: string }>({
+      method: 'POST',
+      path: '/incidents',
+      body,
+    });
+    if (response.ok) this.log.incidents.push({ id: response.body.id });
+  }
+
+  private async cancelTrip(tripId: string): Promise<void> {
+    if (this.remainingCancelCount === 0) return;
+    this.remainingCancelCount -= 1;
+    await this.updateTrip(`/trips/${tripId}/status`, { status: 'cancelled' }, [
+      'invalid_transition',
+    ]);
+  }
+}
