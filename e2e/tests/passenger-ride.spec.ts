@@ -185,6 +185,37 @@ test('a ride for someone else, with a PIN, runs beside her own', async ({ server
   await expect(page.getByText('Selam Tadesse')).toBeVisible();
 });
 
+test('a passenger is told that her driver cancelled', async ({ server, openApp }) => {
+  const passenger = await server.createPassenger();
+  const driver = await server.createDriver();
+  const { id } = await server.createTrip({
+    passenger,
+    driver,
+    status: 'arriving',
+    booking: { note: 'Blue gate behind the pharmacy' },
+  });
+  const { page } = await openApp(passenger);
+  await expect(page.getByText('Selam Tadesse')).toBeVisible();
+
+  await driver.setTripStatus(id, 'cancelled', { reason: 'car_problem' });
+
+  await expect(page.getByText(t('passenger.trip.driverChanged.driver_cancelled'))).toBeVisible();
+  await captureScreen(page, 'passenger-driver-cancelled');
+});
+
+test('a passenger is told that an operator cancelled', async ({ server, openApp }) => {
+  const passenger = await server.createPassenger();
+  const operator = await server.signInOperator();
+  const { id } = await passenger.requestTrip();
+  const { page } = await openApp(passenger);
+  await expect(page.getByText(t('passenger.trip.searchingHint'))).toBeVisible();
+
+  await operator.post(`/operator/trips/${id}/cancel`, { reason: 'Road closed' });
+
+  await expect(page.getByText(t('passenger.trip.cancelled.operator'))).toBeVisible();
+  await captureScreen(page, 'passenger-cancelled');
+});
+
 test('booking works when the map tiles fail', async ({ server, openApp }) => {
   const driver = await server.createDriver({ position: DRIVER_POSITION });
   const { page } = await openApp(await server.createPassenger());

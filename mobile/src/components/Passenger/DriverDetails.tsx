@@ -10,6 +10,7 @@ import { Divider } from '../Card';
 import { Column, Row } from '../Flex';
 import { RatingLabel } from '../RatingLabel';
 import { Plate } from '../Trip';
+import { translateCarColour } from './carColours';
 
 interface DriverDetailsProps {
   driver: TripDriver;
@@ -36,11 +37,11 @@ export function DriverDetails({ driver }: DriverDetailsProps): ReactElement {
         </Column>
       </Row>
       <Divider />
-      <Row wrap justify="space-between">
-        <View style={styles.shrinkable}>
+      <Row wrap gap="sm">
+        <View style={styles.car}>
           <AppText variant="strong">{`${driver.carMake} ${driver.carModel}`}</AppText>
           <AppText variant="caption" color="textMuted">
-            {driver.carColour}
+            {translateCarColour(driver.carColour)}
           </AppText>
         </View>
         <Plate plate={driver.plate} />
@@ -51,5 +52,6 @@ export function DriverDetails({ driver }: DriverDetailsProps): ReactElement {
 
 const styles = StyleSheet.create({
   credentials: { rowGap: 0 },
+  car: { flexGrow: 1, flexBasis: 64 },
   shrinkable: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { LatLng, PlaceSearchResult } from '@adey/core';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlaceSearch } from '../../hooks/usePlaces';
@@ -17,6 +17,22 @@ interface PlaceSearchResultsProps {
   onChoose: (place: PlaceSearchResult) => void;
 }
 
+interface ResultRowsProps extends Pick<PlaceSearchResultsProps, 'canSave' | 'onChoose'> {
+  places: PlaceSearchResult[] | undefined;
+}
+
+/** Memoised, so that a key press does not re-render the previous results. */
+const ResultRows = memo(function ResultRows({ places, canSave, onChoose }: ResultRowsProps) {
+  return places?.map((place) => (
+    <PlaceResultRow
+      key={`${place.name}:${place.lat}:${place.lng}`}
+      place={place}
+      action={canSave && <SaveFavouriteButton stop={place} />}
+      onPress={() => onChoose(place)}
+    />
+  ));
+});
+
 export function PlaceSearchResults({
   searchText,
   near,
@@ -25,6 +41,13 @@ export function PlaceSearchResults({
 }: PlaceSearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const search = usePlaceSearch(searchText, near);
+  // Deferred, so that a key press interrupts the rendering of new results.
+  const places = useDeferredValue(search.data);
+  const onChooseRef = useRef(onChoose);
+  useEffect(() => {
+    onChooseRef.current = onChoose;
+  });
+  const choosePlace = useCallback((place: PlaceSearchResult) => onChooseRef.current(place), []);
 
   return (
     <View>
@@ -36,14 +59,7 @@ export function PlaceSearchResults({
           message={t('passenger.search.noResultsHint')}
         />
       )}
-      {search.data?.map((place) => (
-        <PlaceResultRow
-          key={`${place.name}:${place.lat}:${place.lng}`}
-          place={place}
-          action={canSave && <SaveFavouriteButton stop={place} />}
-          onPress={() => onChoose(place)}
-        />
-      ))}
+      <ResultRows places={places} canSave={canSave} onChoose={choosePlace} />
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function Plate({ plate }: PlateProps): ReactElement {
 const styles = StyleSheet.create({
   plate: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     borderRadius: radii.small,
     backgroundColor: colors.text,

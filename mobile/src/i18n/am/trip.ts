@@ -15,6 +15,18 @@ export const trip: typeof english = {
     cancelled: 'ተሰርዟል',
     no_driver: 'ሹፌር አልተገኘም',
   },
+  carColours: {
+    white: 'ነጭ',
+    black: 'ጥቁር',
+    silver: 'ብርማ',
+    grey: 'ግራጫ',
+    blue: 'ሰማያዊ',
+    red: 'ቀይ',
+    green: 'አረንጓዴ',
+    yellow: 'ቢጫ',
+    gold: 'ወርቃማ',
+    brown: 'ቡናማ',
+  },
   fare: {
     base: 'መነሻ ክፍያ',
     minimum: 'ለዝቅተኛው ክፍያ ማሟያ',

@@ -35,6 +35,7 @@ export const passenger = {
     noCarNearby: 'No free car nearby just now',
     offline: 'You can book once you are back online.',
     ownTripIsLive: 'You already have a ride. Book this one for someone else, or schedule it.',
+    sameStops: 'The pickup and the destination are the same place. Change one of them.',
     request: 'Request',
     note: 'Note for the driver',
     addNote: 'Add a note',
@@ -55,7 +56,7 @@ export const passenger = {
     switcher: 'Your trips',
     mine: 'My ride',
     forRider: 'For {{name}}',
-    bookAnother: 'Another ride',
+    bookAnother: 'Book another ride',
     searching: 'Finding your driver',
     searchingHint: 'We ask the nearest drivers first.',
     status: {

@@ -13,6 +13,18 @@ export const trip = {
     cancelled: 'Cancelled',
     no_driver: 'No driver',
   },
+  carColours: {
+    white: 'White',
+    black: 'Black',
+    silver: 'Silver',
+    grey: 'Grey',
+    blue: 'Blue',
+    red: 'Red',
+    green: 'Green',
+    yellow: 'Yellow',
+    gold: 'Gold',
+    brown: 'Brown',
+  },
   fare: {
     base: 'Base fare',
     minimum: 'Up to the minimum fare',

@@ -51,6 +51,15 @@ describe('place search', () => {
     expect(screen.getByText(t('passenger.search.locationDenied'))).toBeOnTheScreen();
   });
 
+  it('disables Request for a destination at the pickup', async () => {
+    await renderApp(createPassengerServer({ favourites: [{ ...HOME_FAVOURITE, ...BOLE }] }));
+    await screen.findByText(BOLE.address);
+    await pressButton(HOME_FAVOURITE.label);
+
+    expect(screen.getByText(t('passenger.booking.sameStops'))).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: t('passenger.booking.request') })).toBeDisabled();
+  });
+
   it('books the point under the map pin', async () => {
     const server = await renderConfirmation();
     await pressButton(/^Destination/);

@@ -152,6 +152,14 @@ describe('assigned trip', () => {
     expect(Linking.openURL).toHaveBeenCalledWith(`tel:${TEST_DRIVER.phone}`);
   });
 
+  it.each([
+    ['ነጭ', 'White'],
+    ['Champagne', 'Champagne'],
+  ])('shows the car colour %s to an English reader as %s', async (carColour, expected) => {
+    await renderTrip({ status: 'arriving', driver: { ...TEST_DRIVER, carColour } });
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('shows the boarding PIN before the trip starts', async () => {
     await renderTrip({ status: 'arrived', withPin: true, pin: TEST_PIN });
     expect(screen.getByText(TEST_PIN)).toBeOnTheScreen();

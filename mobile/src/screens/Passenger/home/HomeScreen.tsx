@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CityMap } from '../../../components/Map';
 import { LoadingState } from '../../../components/States';
 import { useLocationPermission, useWatchOwnPosition } from '../../../hooks/useOwnPosition';
-import { useAreTripsLoaded, useCurrentTrip } from '../../../hooks/useTrips';
+import { useAreTripsLoaded, useCurrentTrip, useCurrentTrips } from '../../../hooks/useTrips';
 import {
   clearPickup,
   openSearch,
@@ -24,6 +24,7 @@ import { MapPickOverlay } from './search/MapPickOverlay';
 import { SearchOverlay } from './search/SearchOverlay';
 import { TripLayers } from './trip/TripLayers';
 import { TripOverlay } from './trip/TripOverlay';
+import { needsTripSwitcher } from './trip/TripSwitcher';
 
 /** What one step of a booking or a trip draws on the map and over it. */
 interface Scene {
@@ -46,6 +47,7 @@ function useScene(onHeightChange: (height: number) => void): Scene {
   const pickup = useBookingStore((state) => state.pickup);
   const destination = useBookingStore((state) => state.destination);
   const trip = useCurrentTrip();
+  const hasTripSwitcher = needsTripSwitcher(useCurrentTrips());
 
   if (step.name === 'search') {
     return {
@@ -81,7 +83,7 @@ function useScene(onHeightChange: (height: number) => void): Scene {
     return {
       layers: <TripLayers key={trip.id} trip={trip} />,
       overlay: <TripOverlay trip={trip} onHeightChange={onHeightChange} />,
-      topBarHeight: TOP_BAR_HEIGHTS.withChips,
+      topBarHeight: hasTripSwitcher ? TOP_BAR_HEIGHTS.withChips : TOP_BAR_HEIGHTS.buttons,
     };
   }
   return {

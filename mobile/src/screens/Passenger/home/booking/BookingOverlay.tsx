@@ -1,4 +1,5 @@
 import {
+  getDistanceKm,
   getPreOrderWindowError,
   isInsideServiceArea,
   isTripLive,
@@ -34,6 +35,7 @@ interface BookingOverlayProps {
   onHeightChange: (height: number) => void;
 }
 
+const MIN_TRIP_KM = 0.03;
 const SCHEDULE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
 export function BookingOverlay({
@@ -53,12 +55,20 @@ export function BookingOverlay({
   const pickupTime = scheduledFor ? new Date(scheduledFor) : null;
   const scheduleError = pickupTime && getPreOrderWindowError(pickupTime, now);
   const isSecondOwnTrip = hasOwnLiveTrip && !scheduledFor && !rider;
-  const canRequest = quote.data !== undefined && !isOffline && !scheduleError && !isSecondOwnTrip;
+  const hasDistinctStops = getDistanceKm(pickup, destination) >= MIN_TRIP_KM;
+  const canRequest =
+    quote.data !== undefined &&
+    hasDistinctStops &&
+    !isOffline &&
+    !scheduleError &&
+    !isSecondOwnTrip;
 
   function renderQuoteOrCause(): ReactElement {
     if (!isInside) return <ErrorNotice error="outside_service_area" />;
-    if (isOffline)
+    if (!hasDistinctStops) return <Notice message={t('passenger.booking.sameStops')} />;
+    if (isOffline) {
       return <Notice tone="brand" icon={WifiOff} message={t('passenger.booking.offline')} />;
+    }
     return <QuoteSummary quote={quote} showPickupEta={!scheduledFor} />;
   }
 

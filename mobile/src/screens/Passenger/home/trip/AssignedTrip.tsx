@@ -1,4 +1,4 @@
-import { getFirstName, type Trip } from '@adey/core';
+import { getFirstName, type Trip, type TripDriver } from '@adey/core';
 import Phone from 'lucide-react-native/icons/phone';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -6,13 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionTile } from '../../../../components/ActionTile';
 import { AppText } from '../../../../components/AppText';
+import { Avatar } from '../../../../components/Avatar';
 import { Card } from '../../../../components/Card';
 import { PickupTime } from '../../../../components/DateTime';
 import { Figure } from '../../../../components/Figure';
 import { Column, Row } from '../../../../components/Flex';
+import { ListRow } from '../../../../components/ListRow';
 import { ErrorNotice } from '../../../../components/Notice';
 import { DriverDetails } from '../../../../components/Passenger/DriverDetails';
 import { EstimateRow } from '../../../../components/Passenger/EstimateRow';
+import { RatingLabel } from '../../../../components/RatingLabel';
 import { MessageButton } from '../../../../components/Safety/MessageButton';
 import { ShareTripButton } from '../../../../components/Safety/ShareTripButton';
 import { callPhone } from '../../../../device/links';
@@ -36,6 +39,18 @@ function DriverEta({ tripId }: { tripId: string }): ReactElement | null {
   const etaMin = useDriverEta(tripId);
   if (etaMin === null) return null;
   return <Figure value={etaMin} unit={t('passenger.trip.minuteUnit')} color="brand" />;
+}
+
+/** Shorter than the full details, which leaves more of the map for the track. */
+function DriverRow({ driver }: { driver: TripDriver }): ReactElement {
+  return (
+    <ListRow
+      leading={<Avatar name={driver.name} photoUrl={driver.photoUrl} size={44} highlighted />}
+      title={driver.name}
+      subtitle={driver.plate}
+      trailing={<RatingLabel rating={driver.rating} />}
+    />
+  );
 }
 
 export function AssignedTrip({ trip, status }: AssignedTripProps): ReactElement {
@@ -71,12 +86,13 @@ export function AssignedTrip({ trip, status }: AssignedTripProps): ReactElement 
         segmentCount={STAGES.length}
       />
       {isBeforePickup && scheduledFor !== null && <PickupTime time={scheduledFor} />}
-      {driver && (
+      {isBeforePickup && driver && (
         <Card>
           <DriverDetails driver={driver} />
         </Card>
       )}
       {isBeforePickup && pin !== undefined && <BoardingPin pin={pin} />}
+      {!isBeforePickup && driver && <DriverRow driver={driver} />}
       {!isBeforePickup && <EstimateRow estimate={trip} />}
       <ErrorNotice error={error} />
       <Row gap="sm" align="stretch">

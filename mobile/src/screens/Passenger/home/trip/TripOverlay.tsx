@@ -2,6 +2,7 @@ import { isFinalStatus, type Trip } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapSheet } from '../../../../components/MapSheet';
+import { openSearch } from '../../../../store/bookingStore';
 import { dismissTrip } from '../../../../store/tripStore';
 import { HomeTopBar } from '../HomeTopBar';
 import { AssignedTrip } from './AssignedTrip';
@@ -32,15 +33,16 @@ function TripContent({ trip }: Pick<TripOverlayProps, 'trip'>): ReactElement {
 
 export function TripOverlay({ trip, onHeightChange }: TripOverlayProps): ReactElement {
   const { t } = useTranslation();
+  const hasEnded = isFinalStatus(trip.status);
 
   return (
     <>
-      <HomeTopBar>
+      <HomeTopBar onBookAnother={hasEnded ? undefined : () => openSearch('pickup')}>
         <TripSwitcher selectedTrip={trip} />
       </HomeTopBar>
       <MapSheet
         label={t('passenger.trip.title')}
-        onClose={isFinalStatus(trip.status) ? () => dismissTrip(trip.id) : undefined}
+        onClose={hasEnded ? () => dismissTrip(trip.id) : undefined}
         onHeightChange={onHeightChange}
       >
         <TripContent key={trip.id} trip={trip} />

@@ -1,11 +1,9 @@
-import { getFirstName, isTripLive, type Trip } from '@adey/core';
-import Plus from 'lucide-react-native/icons/plus';
+import { getFirstName, type Trip } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/Chip';
 import { Row } from '../../../../components/Flex';
 import { useCurrentTrips } from '../../../../hooks/useTrips';
-import { openSearch } from '../../../../store/bookingStore';
 import { selectTrip } from '../../../../store/tripStore';
 import { ChipScroller } from '../ChipScroller';
 
@@ -13,8 +11,13 @@ interface TripSwitcherProps {
   selectedTrip: Trip;
 }
 
-/** Switches between the passenger's own trip and one for someone else, and starts another booking. */
-export function TripSwitcher({ selectedTrip }: TripSwitcherProps): ReactElement {
+/** A single trip for someone else also gets its chip, which names the rider. */
+export function needsTripSwitcher(trips: Trip[]): boolean {
+  return trips.length > 1 || trips.some((trip) => trip.rider);
+}
+
+/** Switches between the passenger's own trip and one for someone else. */
+export function TripSwitcher({ selectedTrip }: TripSwitcherProps): ReactElement | null {
   const { t } = useTranslation();
   const trips = useCurrentTrips();
 
@@ -25,27 +28,19 @@ export function TripSwitcher({ selectedTrip }: TripSwitcherProps): ReactElement 
     return trip.id === selectedTrip.id ? owner : `${owner} · ${t(`trip.status.${trip.status}`)}`;
   }
 
+  if (!needsTripSwitcher(trips)) return null;
   return (
     <ChipScroller>
-      {(trips.length > 1 || selectedTrip.rider) && (
-        <Row role="radiogroup" aria-label={t('passenger.trip.switcher')} gap="sm">
-          {trips.map((trip) => (
-            <Chip
-              key={trip.id}
-              label={getTripLabel(trip)}
-              selected={trip.id === selectedTrip.id}
-              onPress={() => selectTrip(trip.id)}
-            />
-          ))}
-        </Row>
-      )}
-      {isTripLive(selectedTrip) && (
-        <Chip
-          icon={Plus}
-          label={t('passenger.trip.bookAnother')}
-          onPress={() => openSearch('pickup')}
-        />
-      )}
+      <Row role="radiogroup" aria-label={t('passenger.trip.switcher')} gap="sm">
+        {trips.map((trip) => (
+          <Chip
+            key={trip.id}
+            label={getTripLabel(trip)}
+            selected={trip.id === selectedTrip.id}
+            onPress={() => selectTrip(trip.id)}
+          />
+        ))}
+      </Row>
     </ChipScroller>
   );
 }

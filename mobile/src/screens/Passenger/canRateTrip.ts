@@ -1,1 +1,0 @@
-export { canRateTrip } from '../../components/Trip';
