@@ -4,6 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  startTransition,
   useEffect,
   useMemo,
   useState,
@@ -38,7 +39,7 @@ const TOP_CLEARANCE = sizes.touchTarget + spacing.xl;
 
 export const InsideSheetContext = createContext(false);
 
-/** A bottom sheet as tall as its content, which scrolls if it is taller than the screen. Open while mounted. */
+/** A bottom sheet that is open while mounted. It fits its content, and scrolls if that is tall. */
 export function MapSheet({
   label,
   modal = false,
@@ -60,7 +61,9 @@ export function MapSheet({
 
   useEffect(() => {
     if (layerHeight === 0 || contentHeight === 0) return;
-    onHeightChange?.(Math.min(layerHeight - topInset, contentHeight + HANDLE_HEIGHT));
+    const height = Math.min(layerHeight - topInset, contentHeight + HANDLE_HEIGHT);
+    // A transition, so that refitting the map does not delay the sheet's first paint.
+    startTransition(() => onHeightChange?.(height));
   }, [contentHeight, layerHeight, topInset, onHeightChange]);
 
   return (
@@ -80,6 +83,8 @@ export function MapSheet({
           // so reduced motion runs a 1 ms animation instead.
           overrideReduceMotion={ReduceMotion.Never}
           animationConfigs={animationConfigs}
+          // One step's sheet replaces another in place, so that an offer is usable at once.
+          animateOnMount={modal}
           enablePanDownToClose={modal}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
