@@ -13,6 +13,8 @@ const DEV_DEFAULTS: Environment = {
   JWT_SECRET: 'a-public-secret-for-development-only',
   PHOTO_DIRECTORY: resolve(__dirname, 'photos'),
   MAP_TILE_URL: '/dev/tiles/{z}/{x}/{y}.png',
+  // Not a number that can be dialled, so that a test tap rings nobody.
+  DESK_PHONE: '+251000000000',
   AUTH_REQUESTS_PER_IP_PER_MINUTE: '100000',
 };
 

@@ -16,8 +16,8 @@ export class HttpReceiver {
   });
 
   /** Returns the host and port. */
-  async start() {
-    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+  async start(port = 0) {
+    await once(this.server.listen(port, '127.0.0.1'), 'listening');
     return `127.0.0.1:${(this.server.address() as AddressInfo).port}`;
   }
 
