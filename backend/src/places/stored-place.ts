@@ -1,25 +1,24 @@
-import { getDistanceKm, isInsideServiceArea, type LatLng } from '@adey/core';
+import { isInsideServiceArea, type LatLng } from '@adey/core';
 import type { PlaceRow } from '../database/schema/places';
 import { toPlaceDetails, type CatalogPlace } from './catalog-place';
 import { BUNDLED_PLACES } from './data';
 import type { AreaId } from './data/areas';
+import { filterNearbyPlaces } from './nearby-places';
 
 const PROMINENCES_BY_ID = new Map(BUNDLED_PLACES.map(({ id, prominence }) => [id, prominence]));
 const CITY_PLACES = BUNDLED_PLACES.filter(({ kind }) => kind !== 'town');
+/** Most points have a place close by, and the narrow search is much cheaper. */
+const AREA_SEARCH_RADII_KM = [0.5, 10];
 
 /** The sub-city of the nearest bundled place. */
 function findAreaId(point: LatLng): AreaId {
-  let areaId: AreaId = 'oromia';
-  if (!isInsideServiceArea(point)) return areaId;
-  let minDistanceKm = Infinity;
-  for (const place of CITY_PLACES) {
-    const distanceKm = getDistanceKm(point, place);
-    if (distanceKm < minDistanceKm) {
-      minDistanceKm = distanceKm;
-      areaId = place.areaId;
+  if (isInsideServiceArea(point)) {
+    for (const radiusKm of AREA_SEARCH_RADII_KM) {
+      const [nearest] = filterNearbyPlaces(CITY_PLACES, point, radiusKm);
+      if (nearest) return nearest.place.areaId;
     }
   }
-  return areaId;
+  return 'oromia';
 }
 
 export function toCatalogPlace(row: PlaceRow): CatalogPlace {

@@ -7,6 +7,8 @@ export const MAX_ALT_NAMES_LENGTH = 300;
 export const MAX_PLACES = 30_000;
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+/** Empty rows count too. */
+export const MAX_IMPORT_ROWS = MAX_PLACES;
 const MAX_TOWN_DISTANCE_KM = 200;
 
 export interface OperatorPlace extends PlaceDetails {

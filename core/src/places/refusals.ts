@@ -6,5 +6,5 @@ export const PLACE_REFUSALS = {
   place_limit_reached: 409,
   import_not_utf8: 400,
   import_header_missing: 400,
-  import_too_many_rows: 413,
+  import_too_large: 413,
 } as const;

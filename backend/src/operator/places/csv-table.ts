@@ -1,4 +1,4 @@
-import { MAX_PLACES, normalizeText } from '@adey/core';
+import { MAX_IMPORT_ROWS, normalizeText } from '@adey/core';
 import { parse } from 'csv-parse';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
@@ -6,7 +6,9 @@ import { Refusal } from '../../common/refusal';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW = 20;
-const CHUNK_BYTES = 16 * 1024;
+const CHUNK_BYTES = 2048;
+const MAX_LINE_LENGTH = 10_000;
+const LONG_LINE_PATTERN = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 
 /** The accepted titles of each column, in lower case and with letters only. */
 const COLUMN_TITLES = {
@@ -113,15 +115,16 @@ function toPlaceCells(titles: string[], values: string[]): PlaceCells {
 /** Reads the rows below the header of a CSV file of places, and skips the empty ones. */
 export async function* readTableRows(bytes: Buffer): AsyncGenerator<TableRow> {
   const text = decodeText(bytes);
+  if (LONG_LINE_PATTERN.test(text)) {
+    throw new Refusal('import_too_large', `A line has more than ${MAX_LINE_LENGTH} characters`);
+  }
   const { row: headerRow, delimiter, titles } = await findHeader(text);
-  let rowCount = 0;
 
   for await (const { row, values } of readRecords(text, delimiter)) {
-    if (row <= headerRow || values?.every(isBlank)) continue;
-    rowCount += 1;
-    if (rowCount > MAX_PLACES) {
-      throw new Refusal('import_too_many_rows', `file has more than ${MAX_PLACES} rows`);
+    if (row > MAX_IMPORT_ROWS) {
+      throw new Refusal('import_too_large', `file has more than ${MAX_IMPORT_ROWS} rows`);
     }
+    if (row <= headerRow || values?.every(isBlank)) continue;
 
     if (!values) yield { row, code: 'unclosed_quote' };
     else if (!values.slice(titles.length).every(isBlank)) yield { row, code: 'too_many_cells' };

@@ -31,8 +31,8 @@ const KINDS_BY_SYNONYM = new Map<string, PlaceKind>([
   ['village', 'town'],
 ]);
 
-/** Decimal degrees with a point or a comma: `9.0107`, `9,0107` or `9.0107° N`. */
-const DEGREES_PATTERN = /^([+-]?\d+(?:[.,]\d+)?) ?°? ?[NE]?$/i;
+/** Decimal degrees with a point or a comma: `9.0107`, `9,0107`, `9.0107E+00` or `9.0107° N`. */
+const DEGREES_PATTERN = /^([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?) ?°? ?[NE]?$/i;
 /** What a spreadsheet or a database export writes for a missing value. */
 const MISSING_VALUE_PATTERN = /^(#?n\/?a|null|none|nan|[-–—]+)$/i;
 /** Excel's plain "CSV" format writes a question mark for each Ethiopic letter. */
@@ -43,7 +43,7 @@ function omitMissingValue(cell: string): string {
 }
 
 function parseDegrees(cell: string): number {
-  return Number(DEGREES_PATTERN.exec(cell)?.[1]?.replace(',', '.'));
+  return Number(DEGREES_PATTERN.exec(cell.normalize('NFKC'))?.[1]?.replace(',', '.'));
 }
 
 function getNameError(text: string, maxLength: number): ImportRowErrorCode | null {

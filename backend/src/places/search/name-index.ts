@@ -10,6 +10,8 @@ export interface Phrase {
   spelling: string;
   firstWordIndex: number;
   wordCount: number;
+  /** Only the end of a query can be half typed. */
+  endsText: boolean;
 }
 
 /** Outside these limits a phrase matches only names with the same consonants. */
@@ -26,6 +28,9 @@ export interface PhraseMatch<Item> {
   nameShares: ReadonlyMap<Item, number>;
 }
 
+/** The spellings of one skeleton, each with its `nameShares`. */
+type Spellings<Item> = Map<string, Map<Item, number>>;
+
 export function listPhrases(words: string[]): Phrase[] {
   return words.flatMap((_word, firstWordIndex) => {
     const nextWords = words.slice(firstWordIndex, firstWordIndex + MAX_PHRASE_WORDS);
@@ -33,13 +38,14 @@ export function listPhrases(words: string[]): Phrase[] {
       spelling: joinWords(nextWords.slice(0, index + 1)),
       firstWordIndex,
       wordCount: index + 1,
+      endsText: firstWordIndex + index === words.length - 1,
     }));
   });
 }
 
 /** Finds items by any phrase of their names: first by its consonants, then by its spelling. */
 export class NameIndex<Item> {
-  private readonly spellingsBySkeleton = new SearchableMap<Map<string, Map<Item, number>>>();
+  private readonly spellingsBySkeleton = new SearchableMap<Spellings<Item>>();
 
   constructor(private readonly limits: InexactMatchLimits = NO_LIMITS) {}
 
@@ -69,12 +75,13 @@ export class NameIndex<Item> {
     return matches;
   }
 
-  private findSpellings({ spelling, wordCount }: Phrase): Iterable<Map<string, Map<Item, number>>> {
+  private findSpellings({ spelling, wordCount, endsText }: Phrase): Iterable<Spellings<Item>> {
     const skeleton = getSkeleton(spelling);
+    const exact = [this.spellingsBySkeleton.get(skeleton) ?? new Map()];
     if (skeleton.length < this.limits.minSkeletonLength || wordCount > this.limits.maxWordCount) {
-      return [this.spellingsBySkeleton.get(skeleton) ?? new Map()];
+      return exact;
     }
-    const found = new Set(this.spellingsBySkeleton.atPrefix(skeleton).values());
+    const found = new Set(endsText ? this.spellingsBySkeleton.atPrefix(skeleton).values() : exact);
     if (spelling.length >= MIN_LETTERS_FOR_TYPO) {
       for (const [spellings] of this.spellingsBySkeleton.fuzzyGet(skeleton, 1).values()) {
         found.add(spellings);

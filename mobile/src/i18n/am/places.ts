@@ -68,5 +68,5 @@ export const placesRefusals: typeof english.placesRefusals = {
   place_limit_reached: 'የቦታዎች ዝርዝር ይህን ያህል አይዝም። የተወሰኑትን ያጥፉ ወይም ጥቂት ይጨምሩ።',
   import_not_utf8: 'ይህ ፋይል ሊነበብ አልቻለም። «CSV UTF-8» ብለው አስቀምጠው እንደገና ይሞክሩ።',
   import_header_missing: 'የርዕስ ረድፍ አልተገኘም። ፋይሉ name_en፣ name_am፣ lat እና lng አምዶች ያስፈልጉታል።',
-  import_too_many_rows: 'ይህ ፋይል የቦታዎች ዝርዝር ከሚይዘው በላይ ረድፎች አሉት።',
+  import_too_large: 'ፋይሉ በጣም ብዙ ረድፎች ወይም አምዶች አሉት። ባዶዎቹን ያጥፉ ወይም ፋይሉን ይከፋፍሉት።',
 };

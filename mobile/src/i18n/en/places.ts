@@ -67,5 +67,6 @@ export const placesRefusals = {
   import_not_utf8: 'This file cannot be read as text. Save it as “CSV UTF-8” and try again.',
   import_header_missing:
     'No header row was found. The file needs the columns name_en, name_am, lat and lng.',
-  import_too_many_rows: 'This file has more rows than the list of places can hold.',
+  import_too_large:
+    'This file has too many rows or columns. Delete the empty ones, or split it into smaller files.',
 };

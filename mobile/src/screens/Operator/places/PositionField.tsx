@@ -32,7 +32,7 @@ export function PositionField({ control }: PositionFieldProps): ReactElement {
       <AppText variant="caption" color="textMuted">
         {t(field.value ? 'places.form.movePosition' : 'places.form.setPosition')}
       </AppText>
-      <MapCard onPress={field.onChange}>
+      <MapCard large onPress={field.onChange}>
         <MapCamera points={initialPoints} />
         {field.value && <DestinationMarker position={field.value} />}
       </MapCard>

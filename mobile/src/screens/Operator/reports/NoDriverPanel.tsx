@@ -10,11 +10,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Flex';
-import { DotLayer, MapCamera, type MapDot } from '../../../components/Map';
+import { DotLayer, MapCamera, MapCard, type MapDot } from '../../../components/Map';
 import { Columns } from '../../../components/Operator/Columns';
 import { DetailList } from '../../../components/Operator/DetailList';
 import { FilterChips } from '../../../components/Operator/FilterChips';
-import { MapCard } from '../../../components/Operator/MapCard';
 import { Panel } from '../../../components/Operator/Panel';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { formatInteger, useLanguage } from '../../../i18n';
@@ -86,7 +85,7 @@ export function NoDriverPanel({ cells }: NoDriverPanelProps): ReactElement {
         onChange={setPeriod}
       />
       <Columns weights={[3, 2]}>
-        <MapCard>
+        <MapCard large>
           <MapCamera points={cells} />
           <DotLayer dots={createDots(cellCounts)} />
         </MapCard>
