@@ -13,8 +13,10 @@ import { signIn, signUp, type ReadCode } from './account';
 import * as driverSteps from './driver';
 import { chooseDestination, chooseStars, getRequestButton, PIASSA } from './passenger';
 
+type RideWindow = Pick<AppWindow, 'page' | 'moveTo'>;
+
 /** Three signed-out windows. The passenger's is at `STOPS.bole`. */
-interface RideScenario extends Record<Role, AppWindow> {
+interface RideScenario extends Record<Role, RideWindow> {
   operatorContact: string;
   readCode: ReadCode;
   /** Called between Start and End. */
@@ -24,7 +26,7 @@ interface RideScenario extends Record<Role, AppWindow> {
 export const DRIVER = { role: 'driver', name: 'Selam Tadesse', phone: '0922334455' } as const;
 export const PASSENGER = { role: 'passenger', name: 'Hana Bekele', phone: '0911234567' } as const;
 
-function expectText({ page }: AppWindow, text: string) {
+function expectText({ page }: RideWindow, text: string) {
   return expect(page.getByText(text, { exact: true })).toBeVisible();
 }
 

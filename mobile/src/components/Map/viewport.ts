@@ -28,14 +28,17 @@ export function getBounds(points: LatLng[]): MapBounds {
   return { southWest: { lat: lat.min, lng: lng.min }, northEast: { lat: lat.max, lng: lng.max } };
 }
 
-/** Scales the padding down when `insets` cover the map, which Android's map view rejects. */
+/**
+ * Android's map view rejects padding that covers it, so the padding is capped. The top shrinks
+ * first, as the map shows between the floating buttons but not behind a sheet.
+ */
 export function getFitPadding(insets: MapInsets, mapHeight: number): MapPadding {
-  const top = insets.top + FIT_MARGIN;
-  const bottom = insets.bottom + FIT_MARGIN;
-  const scale = Math.min(1, Math.max(0, mapHeight - MIN_VISIBLE_HEIGHT) / (top + bottom));
+  const maxPadding = Math.max(0, mapHeight - MIN_VISIBLE_HEIGHT);
+  const bottom = Math.min(insets.bottom + FIT_MARGIN, maxPadding);
+  const top = Math.min(insets.top + FIT_MARGIN, maxPadding - bottom);
   return {
-    top: Math.round(top * scale),
-    bottom: Math.round(bottom * scale),
+    top: Math.round(top),
+    bottom: Math.round(bottom),
     left: insets.left + FIT_MARGIN,
     right: FIT_MARGIN,
   };

@@ -1,5 +1,5 @@
 import { addMs, SECOND_MS } from '@adey/core';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
@@ -31,6 +31,12 @@ async function renderTrip(overrides) {
 
 function emitEvent(server, name, payload) {
   return act(async () => server.socket.emitFromServer(name, payload));
+}
+
+function emitMapLayout() {
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 844 } },
+  });
 }
 
 afterEach(() => delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
@@ -112,6 +118,31 @@ describe('map', () => {
     expect(getMarkerPosition('car-marker')).toEqual(car);
     expect(getMarkerPosition('pickup-marker')).toEqual([BOLE.lat, BOLE.lng]);
     expect(getLinePositions('route-line')).toEqual([car, [BOLE.lat, BOLE.lng]]);
+  });
+
+  it('fits the camera to the car and the pickup', async () => {
+    const fitToCoordinates = jest.spyOn(MapView.prototype, 'fitToCoordinates').mockReturnValue();
+    const server = await renderTrip({ status: 'arriving' });
+    emitMapLayout();
+    await emitEvent(server, 'trip:position', { ...CAR_POSITION, lat: 9.02, lng: 38.76 });
+
+    expect(fitToCoordinates.mock.lastCall![0]).toEqual([
+      { latitude: BOLE.lat, longitude: 38.76 },
+      { latitude: 9.02, longitude: BOLE.lng },
+    ]);
+  });
+
+  it('stops following the car from a drag until Recentre', async () => {
+    const fitToCoordinates = jest.spyOn(MapView.prototype, 'fitToCoordinates').mockReturnValue();
+    const server = await renderTrip({ status: 'arriving' });
+    emitMapLayout();
+    fireEvent(screen.getByTestId('map'), 'panDrag');
+    fitToCoordinates.mockClear();
+
+    await emitEvent(server, 'trip:position', CAR_POSITION);
+    expect(fitToCoordinates).not.toHaveBeenCalled();
+    await pressButton(t('map.recenter'));
+    expect(fitToCoordinates).toHaveBeenCalled();
   });
 
   it('draws the track and the destination of a trip in progress', async () => {
