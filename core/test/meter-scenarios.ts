@@ -1,7 +1,7 @@
 import { DEFAULT_FARE_RATES, measureTrip, type TripPoint } from '../src';
-import { JAM_KINDS, simulateDrive } from './drive-simulator';
+import { JAM_KINDS, simulateDrive, simulateParkedCar, type Drive } from './drive-simulator';
 import { addOutliers, recordDrive, sumRawKm, type Receiver } from './gps-simulator';
-import { createRandom } from './random';
+import { createRandom, type Random } from './random';
 
 export type ReceiverProfile = Pick<Receiver, 'intervalSeconds' | 'correlationSeconds'>;
 
@@ -17,19 +17,26 @@ export function measurePoints(points: TripPoint[]) {
   });
 }
 
-/** A city drive of 3–12 km with 4–15 m of drift, outliers and, in three of four, a jam. */
-export function createNoisyDrive(seed: number, profile: ReceiverProfile) {
-  const random = createRandom(seed);
-  const drive = simulateDrive(random, random.getUniform(3, 12), random.pickItem(JAM_KINDS));
+function recordNoisyTrack(random: Random, drive: Drive, profile: ReceiverProfile) {
   const receiver = {
     ...profile,
     driftMetres: random.getUniform(4, 15),
     reportsAccuracy: random.pickItem([true, true, true, false]),
   };
-  return {
-    trueKm: drive.trueKm,
-    points: addOutliers(random, recordDrive(random, drive, receiver)),
-  };
+  return addOutliers(random, recordDrive(random, drive, receiver));
+}
+
+/** A city drive of 3–12 km with 4–15 m of drift, outliers and, in three of four, a jam. */
+export function createNoisyDrive(seed: number, profile: ReceiverProfile) {
+  const random = createRandom(seed);
+  const drive = simulateDrive(random, random.getUniform(3, 12), random.pickItem(JAM_KINDS));
+  return { trueKm: drive.trueKm, points: recordNoisyTrack(random, drive, profile) };
+}
+
+/** The reading of a car parked for 20 minutes, with 4–15 m of drift and outliers. */
+export function measureParkedKm(seed: number, profile: ReceiverProfile) {
+  return measurePoints(recordNoisyTrack(createRandom(seed), simulateParkedCar(20), profile))
+    .actualKm;
 }
 
 export function measureErrorPercent(seed: number, profile: ReceiverProfile) {

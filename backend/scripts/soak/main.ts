@@ -1,6 +1,7 @@
 // Runs rides on two servers while it injects faults, then checks that nothing was lost.
 // Usage: npm run soak [-- --short]
 import { SECOND_MS } from '@adey/core';
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { pickStop } from '../../dev/demo/stops';
@@ -23,7 +24,8 @@ interface RoundSize {
 
 const FULL_ROUND: RoundSize = { driverCount: 300, passengerCount: 150, minRideCount: 2000 };
 const SHORT_ROUND: RoundSize = { driverCount: 30, passengerCount: 15, minRideCount: 30 };
-const FAULT_INTERVAL_MS = 2 * SECOND_MS;
+const MAX_FAULT_COUNT = 25;
+const MIN_FAULT_INTERVAL_MS = 2 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 90 * SECOND_MS;
 const MAX_PRINTED_VIOLATIONS = 5;
 
@@ -44,7 +46,11 @@ async function runRides(
   async function injectFaults(): Promise<void> {
     for (;;) {
       for (const fault of faults) {
-        await sleep(FAULT_INTERVAL_MS);
+        // Spaced by rides too, so that a slow machine recovers before the next fault.
+        const dueRideCount = rideCount + minRideCount / MAX_FAULT_COUNT;
+        do {
+          await sleep(MIN_FAULT_INTERVAL_MS);
+        } while (rideCount < dueRideCount && !isFinished());
         if (isFinished()) return;
         console.log(`After ${rideCount} rides: ${fault.name}`);
         await fault.inject();
@@ -106,8 +112,15 @@ async function runRound(cluster: Cluster, size: RoundSize): Promise<void> {
   });
 }
 
+/** Lets an interrupted run stop its processes and drop its database. */
+async function rejectOnSignal(): Promise<never> {
+  const [signal] = await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  throw new Error(`Interrupted by ${signal}`);
+}
+
 const { values: flags } = parseArgs({ options: { short: { type: 'boolean' } } });
-runWithCluster((cluster) => runRound(cluster, flags.short ? SHORT_ROUND : FULL_ROUND))
+const roundSize = flags.short ? SHORT_ROUND : FULL_ROUND;
+runWithCluster((cluster) => Promise.race([runRound(cluster, roundSize), rejectOnSignal()]))
   .catch((error: unknown) => {
     console.error(error);
     process.exitCode = 1;

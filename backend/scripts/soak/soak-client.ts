@@ -12,11 +12,14 @@ import { pickServerUrl, type Cluster } from './cluster';
 import { sendRequest, type ApiRequest, type ApiResponse } from './http';
 import type { RunLog } from './run-log';
 
-const MAX_RETRY_DELAY_MS = SECOND_MS;
+const FIRST_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 4 * SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 2 * SECOND_MS;
 const SILENCE_CHECK_INTERVAL_MS = 8 * SECOND_MS;
 
-function waitBeforeRetry(): Promise<void> {
-  return sleep(Math.random() * MAX_RETRY_DELAY_MS);
+function waitBeforeRetry(failureCount: number): Promise<void> {
+  const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return sleep(Math.random() * maxDelayMs);
 }
 
 /**
@@ -29,6 +32,8 @@ export class SoakClient {
   protected socket?: ApiSocket;
   private isRunning = true;
   private hasRecentUpdate = false;
+  private isRefetching = false;
+  private needsRefetch = false;
 
   constructor(
     private readonly cluster: Cluster,
@@ -55,7 +60,7 @@ export class SoakClient {
     request: ApiRequest,
     expectedRefusals: RefusalCode[] = [],
   ): Promise<ApiResponse<Body>> {
-    for (;;) {
+    for (let failureCount = 0; ; failureCount++) {
       this.log.requestCount += 1;
       const response = await sendRequest<Body>(pickServerUrl(this.cluster), {
         ...request,
@@ -69,7 +74,7 @@ export class SoakClient {
       }
       if (response && response.status < 500) return response;
       this.log.retryCount += 1;
-      await waitBeforeRetry();
+      await waitBeforeRetry(failureCount);
     }
   }
 
@@ -81,7 +86,7 @@ export class SoakClient {
   ): Promise<boolean> {
     const response = await this.callApi<Trip>({ method: 'POST', path, body }, expectedRefusals);
     if (response.ok) this.receiveTrip(response.body);
-    else await this.refetchState();
+    else await this.requestRefetch();
     return response.ok;
   }
 
@@ -111,8 +116,8 @@ export class SoakClient {
   }
 
   protected addSocketListeners(socket: ApiSocket): void {
-    socket.on('connect', () => this.refetchState());
-    socket.on('resync', () => this.refetchState());
+    socket.on('connect', () => this.requestRefetch());
+    socket.on('resync', () => this.requestRefetch());
     socket.on('trip', (trip) => isFullTrip(trip) && this.receiveTrip(trip));
     socket.on('disconnect', () => this.reconnectSocket());
     socket.on('connect_error', () => this.reconnectSocket());
@@ -127,12 +132,24 @@ export class SoakClient {
     }
   }
 
+  /** Requests that arrive during a refetch share one more refetch, as they do in the app. */
+  private async requestRefetch(): Promise<void> {
+    this.needsRefetch = true;
+    if (this.isRefetching) return;
+    this.isRefetching = true;
+    while (this.needsRefetch) {
+      this.needsRefetch = false;
+      await this.refetchState();
+    }
+    this.isRefetching = false;
+  }
+
   private getOpenTrips(): Trip[] {
     return [...this.trips.values()].filter(({ status }) => !isFinalStatus(status));
   }
 
   private async pollIfSilent(): Promise<void> {
-    if (!this.hasRecentUpdate && this.getOpenTrips().length > 0) await this.refetchState();
+    if (!this.hasRecentUpdate && this.getOpenTrips().length > 0) await this.requestRefetch();
     this.hasRecentUpdate = false;
   }
 
@@ -143,7 +160,7 @@ export class SoakClient {
 
   private async reconnectSocket(): Promise<void> {
     this.socket?.off().disconnect();
-    await waitBeforeRetry();
+    await sleep(Math.random() * MAX_RECONNECT_DELAY_MS);
     if (this.isRunning) this.connectSocket();
   }
 }

@@ -10,12 +10,12 @@ import {
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pickStop } from '../../dev/demo/stops';
-import { waitUntil } from '../../dev/wait-until';
 import { SoakClient } from './soak-client';
 
 const RIDES_PER_SOS = 20;
 const RIDES_PER_CANCEL = 13;
 const MAX_ACTION_DELAY_MS = 2 * SECOND_MS;
+const STATUS_CHECK_INTERVAL_MS = 250;
 const RIDE_TIMEOUT_MS = SEARCH_TIMEOUT_MS + MINUTE_MS;
 
 export class SoakPassenger extends SoakClient {
@@ -36,17 +36,18 @@ export class SoakPassenger extends SoakClient {
     if (rideIndex % RIDES_PER_SOS === 0) await this.sendSos(id, pickup);
     if (rideIndex % RIDES_PER_CANCEL === 0) await this.cancelTrip(id);
 
-    const trip = await waitUntil(
-      () => this.findEndedTrip(id),
-      `trip ${id} to end`,
-      RIDE_TIMEOUT_MS,
-    );
+    const trip = await this.waitForTripEnd(id);
     if (trip.status === 'completed') await this.rateTrip(id, trip.passengerId);
   }
 
-  private findEndedTrip(tripId: string): Trip | undefined {
-    const trip = this.trips.get(tripId);
-    return trip && isFinalStatus(trip.status) ? trip : undefined;
+  private async waitForTripEnd(tripId: string): Promise<Trip> {
+    const deadlineMs = Date.now() + RIDE_TIMEOUT_MS;
+    for (;;) {
+      const trip = this.trips.get(tripId);
+      if (trip && isFinalStatus(trip.status)) return trip;
+      if (Date.now() > deadlineMs) throw new Error(`Trip ${tripId} is stuck in ${trip?.status}`);
+      await sleep(STATUS_CHECK_INTERVAL_MS);
+    }
   }
 
   private async sendSos(tripId: string, { lat, lng }: LatLng): Promise<void> {

@@ -11,7 +11,6 @@ interface Turn extends Waypoint {
 const MAX_PRECISE_JITTER_METRES = 1;
 /** A longer step is a gap in the track, which counts as a straight line. */
 const MAX_STEP_METRES = 250;
-const MAX_RIGHT_ANGLE_STEP_METRES = 120;
 const RIGHT_ANGLE_TOLERANCE_RADIANS = 0.1;
 
 /** Fitted on simulated drives, for a mean error just below zero. */
@@ -29,7 +28,7 @@ function toTurns(corners: readonly Waypoint[]): Turn[] {
 function getRightAngleLoss(turn: Turn, nextTurn: Turn | undefined): number {
   if (!nextTurn) return 0;
   const hypotenuse = getDistance(turn, nextTurn);
-  const isOneStep = hypotenuse <= Math.min(turn.spacingMetres, MAX_RIGHT_ANGLE_STEP_METRES);
+  const isOneStep = hypotenuse <= Math.min(turn.spacingMetres, MAX_STEP_METRES);
   const angleError = Math.abs(Math.abs(turn.angle + nextTurn.angle) - Math.PI / 2);
   const isRightAngle =
     turn.angle * nextTurn.angle > 0 && angleError < RIGHT_ANGLE_TOLERANCE_RADIANS;

@@ -1,12 +1,11 @@
 import { simulateParkedCar } from '../../test/drive-simulator';
+import { createPoint, displacePoint, recordDrive, START_TIME } from '../../test/gps-simulator';
 import {
-  addOutliers,
-  createPoint,
-  displacePoint,
-  recordDrive,
-  START_TIME,
-} from '../../test/gps-simulator';
-import { createNoisyDrive, measureErrorPercent, measurePoints } from '../../test/meter-scenarios';
+  createNoisyDrive,
+  measureErrorPercent,
+  measureParkedKm,
+  measurePoints,
+} from '../../test/meter-scenarios';
 import { createRandom } from '../../test/random';
 import { createSteadyTrack, STRAIGHT_ROUTE, type Route } from '../../test/steady-track';
 import { DEFAULT_FARE_RATES } from '../fare';
@@ -73,6 +72,10 @@ describe('a clean track of 6 km in 14 minutes', () => {
     expect(measureTripOf(points).actualKm).toBeCloseTo(4 + Math.SQRT2, 2);
   });
 
+  it('keeps the End point of a phone whose clock is a second ahead', () => {
+    expect(measureTripOf(createSteadyTrack(STRAIGHT_ROUTE, 2), 14 * 60 - 1).actualKm).toBe(6);
+  });
+
   it('leaves out points before Start and after End', () => {
     const outsidePoints = [
       createPoint({ x: -400, y: 0 }, -60),
@@ -111,18 +114,9 @@ describe('a standing car', () => {
   it.each([0, 20, 120])(
     'adds nothing in 20 minutes of drift with a time constant of %i s',
     (correlationSeconds) => {
-      const distances = createSeeds(12).map((seed) => {
-        const random = createRandom(seed);
-        const receiver = {
-          intervalSeconds: random.pickItem([5, 15]),
-          driftMetres: 4 + seed,
-          correlationSeconds,
-          reportsAccuracy: true,
-        };
-        return measurePoints(
-          addOutliers(random, recordDrive(random, simulateParkedCar(20), receiver)),
-        ).actualKm;
-      });
+      const distances = createSeeds(12).map((seed) =>
+        measureParkedKm(seed, { intervalSeconds: seed % 2 === 0 ? 5 : 15, correlationSeconds }),
+      );
       expect(distances).toEqual(Array(12).fill(0));
     },
   );

@@ -1,5 +1,5 @@
 import { calculateFare, roundKm, type FareRates } from '../fare';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { addMs, MINUTE_MS, SECOND_MS } from '../time';
 import type { TripPoint } from '../trips';
 import { selectFixes } from './filter-track';
 import { getIntervalSeconds, toSortedFixes, type Fix } from './fix';
@@ -22,12 +22,14 @@ export interface MeterReading {
   hasUsableTrack: boolean;
 }
 
+/** The server clamps the time of a tap, but not that of the point recorded with it. */
+const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 const MIN_COVERED_FRACTION = 0.2;
 const TOLERATED_UNCOVERED_MS = 5 * MINUTE_MS;
 
 function isOutsideTrip(point: TripPoint, startedAt: Date, endedAt: Date): boolean {
   const time = new Date(point.at);
-  return time < startedAt || time > endedAt;
+  return time < addMs(startedAt, -CLOCK_TOLERANCE_MS) || time > addMs(endedAt, CLOCK_TOLERANCE_MS);
 }
 
 /** False when the phone recorded only a small part of the trip, for example before it died. */

@@ -13,7 +13,7 @@ const PARKED_RADIUS = 6;
 const MIN_PARKED_RADIUS_METRES = 25;
 const MAX_EXTRAPOLATED_SECONDS = 30;
 /** The time that pulling away or stopping costs, compared with a steady speed. */
-const ACCELERATION_SECONDS = 5;
+const ACCELERATION_SECONDS = 3;
 
 function isParked(fixes: readonly Fix[], { driftMetres }: Noise): boolean {
   const centre = getMedianPosition(fixes);
