@@ -80,6 +80,7 @@ CREATE TABLE "incidents" (
 	"car" jsonb,
 	"position" jsonb,
 	"position_at" timestamp (3) with time zone,
+	"phone_reported_at" timestamp (3) with time zone,
 	"notified_contact_count" smallint DEFAULT 0 NOT NULL,
 	"raised_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,

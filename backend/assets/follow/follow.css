@@ -1,7 +1,6 @@
 /* Downloaded only by a browser that has no Ethiopic font of its own. */
 @font-face {
   font-family: Ethiopic;
-  font-display: swap;
   font-weight: 500 900;
   src:
     local('Noto Sans Ethiopic'), local('Kefa'), local('Ebrima'),
@@ -38,9 +37,9 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    500 16px/1.4 Inter,
+    500 16px/1.4 Ethiopic,
+    Inter,
     system-ui,
-    Ethiopic,
     sans-serif;
 }
 

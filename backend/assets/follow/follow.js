@@ -9,6 +9,10 @@ const mapElement = document.getElementById('map');
 let map;
 let marker;
 
+function panToMarker() {
+  map.panInside(marker.getLatLng(), { padding: [90, 90] });
+}
+
 function createMap(position) {
   map = L.map(mapElement, { zoomControl: false }).setView(position, INITIAL_ZOOM);
   map.attributionControl.setPrefix(false);
@@ -19,6 +23,7 @@ function createMap(position) {
 
   const icon = L.divIcon({ className: 'position-marker', iconSize: [24, 24] });
   marker = L.marker(position, { icon, interactive: false, keyboard: false }).addTo(map);
+  map.on('resize', panToMarker);
 }
 
 function showPosition(position) {
@@ -27,7 +32,7 @@ function showPosition(position) {
   if (!map) createMap(position);
   map.invalidateSize();
   marker.setLatLng(position);
-  map.panInside(position, { padding: [90, 90] });
+  panToMarker();
 }
 
 function showState({ status, labels, driver, position }) {

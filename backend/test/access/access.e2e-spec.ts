@@ -45,9 +45,10 @@ describe('routes', () => {
     const application = await submitApplication(driver);
     await operator.post(`/operator/applications/${driver.id}/approve`);
     const trip = await createReassignedTrip(personas);
-    const [[offer], preOrder, favourite, contact, sos, linkPath] = await Promise.all([
+    const [[offer], preOrder, place, favourite, contact, sos, linkPath] = await Promise.all([
       server.db.select().from(tripOffers).where(eq(tripOffers.driverId, driver.id)),
       requestTrip(passenger, { scheduledFor: getTimeIn(300) }),
+      operator.post('/operator/places', { name: 'Selam Bakery', kind: 'other', ...PICKUP }),
       passenger.post('/favourites', { label: 'Home', ...PICKUP }),
       postContact(passenger),
       sendSos(passenger),
@@ -58,6 +59,7 @@ describe('routes', () => {
       [/\/claim$/, preOrder.id],
       [/\/trips\//, trip.id],
       [/\/offers\//, offer!.id],
+      [/\/places\//, place.body.id],
       [/\/favourites\//, favourite.body.id],
       [/\/trusted-contacts\//, contact.body.id],
       [/\/incidents\//, sos.id],

@@ -194,6 +194,8 @@ describe('escalation', () => {
 describe('the link of an SOS', () => {
   it('follows the car that the sender is in', async () => {
     const { driver, linkPath } = await createSosOnRide();
+    await putOnline(driver, 1.9);
+    await server.advanceClock(5 * SECOND_MS);
     await putOnline(driver, 2);
     expect(await getFollowState(linkPath)).toMatchObject({
       status: 'sos',

@@ -32,6 +32,8 @@ export const incidents = pgTable(
     car: jsonb().$type<Car>(),
     position: jsonb().$type<LatLng>(),
     positionAt: timestamptz(),
+    /** When the sender's own phone last updated `position` after the SOS. */
+    phoneReportedAt: timestamptz(),
     notifiedContactCount: smallint().notNull().default(0),
 
     /** The time of the tap, which precedes `createdAt` when the SOS waited for a connection. */

@@ -18,6 +18,10 @@ const ASSET_PATHS = new Map([
     'ethiopic.woff2',
     require.resolve('@fontsource/noto-sans-ethiopic/files/noto-sans-ethiopic-ethiopic-700-normal.woff2'),
   ],
+  [
+    'ethiopic-regular.woff2',
+    require.resolve('@fontsource/noto-sans-ethiopic/files/noto-sans-ethiopic-ethiopic-400-normal.woff2'),
+  ],
   ['follow.js', path.join(ASSET_DIRECTORY, 'follow.js')],
   ['follow.css', path.join(ASSET_DIRECTORY, 'follow.css')],
 ]);

@@ -9,7 +9,7 @@ import { incidents } from '../../database/schema/incidents';
 import { users } from '../../database/schema/users';
 import { OutboxService } from '../../messaging/outbox.service';
 import { SAFETY_TEXTS } from '../safety-texts';
-import { IS_OPEN_SOS, listIncidents } from './incident.queries';
+import { IS_FOLLOWING_CAR, IS_OPEN_INCIDENT, listIncidents } from './incident.queries';
 
 const POSITION_SAVE_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -25,14 +25,14 @@ export class IncidentSweepService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'escalate incidents',
+      name: 'escalate-incidents',
       intervalMs: SECOND_MS,
       run: () => this.escalateDueIncidents(),
     });
     this.sweeper.registerTask({
-      name: 'save SOS positions',
+      name: 'save-incident-positions',
       intervalMs: POSITION_SAVE_INTERVAL_MS,
-      run: () => this.saveSosPositions(),
+      run: () => this.saveCarPositions(),
     });
   }
 
@@ -81,18 +81,18 @@ export class IncidentSweepService implements OnModuleInit {
     }
   }
 
-  /** Stores the car's position on a passenger's SOS, so that it outlasts the end of the trip. */
-  private async saveSosPositions(): Promise<void> {
+  /** Stores the car's position on each incident that follows it, so that it outlasts the end of the trip. */
+  private async saveCarPositions(): Promise<void> {
     const { db } = this.database;
     await this.sweeper.processRows(
-      await listIncidents(db, IS_OPEN_SOS),
+      await listIncidents(db, IS_FOLLOWING_CAR),
       async ({ id, position, positionAt }) => {
         if (!positionAt) return;
         const isOutdated = or(isNull(incidents.positionAt), lt(incidents.positionAt, positionAt));
         await db
           .update(incidents)
           .set({ position, positionAt })
-          .where(and(eq(incidents.id, id), IS_OPEN_SOS, isOutdated));
+          .where(and(eq(incidents.id, id), IS_OPEN_INCIDENT, isOutdated));
       },
     );
   }

@@ -1,5 +1,5 @@
-import { SECOND_MS, type LatLng } from '@adey/core';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { addMs, SECOND_MS, type LatLng } from '@adey/core';
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '../../common/refusal';
 import type { Executor } from '../../database/database.service';
 import { incidents, type IncidentRow } from '../../database/schema/incidents';
@@ -16,6 +16,8 @@ const MAX_LISTED_INCIDENTS = 500;
 const PHONE_POSITION_MAX_AGE_MS = 30 * SECOND_MS;
 
 export const IS_OPEN_INCIDENT = isNull(incidents.closedAt);
+/** A filter for `listIncidents`: open incidents whose position follows a car. */
+export const IS_FOLLOWING_CAR = isNotNull(driverPresence.driverId);
 export const IS_OPEN_SOS = and(IS_OPEN_INCIDENT, eq(incidents.kind, 'sos'));
 
 /** An SOS follows the trip's car only while its sender is travelling in that car. */
@@ -28,13 +30,13 @@ end`;
 
 /** The sender's own phone takes precedence while it reports, since she may have left the car. */
 function selectPosition(
-  { position, positionAt, createdAt }: IncidentRow,
+  { position, positionAt, phoneReportedAt }: IncidentRow,
   car: PresenceRow | null,
 ): { position: LatLng | null; positionAt: Date | null } {
-  if (!car) return { position, positionAt };
-  const hasPhoneReported = positionAt !== null && positionAt > createdAt;
-  const carLeadMs = car.updatedAt.getTime() - (positionAt?.getTime() ?? 0);
-  return carLeadMs > (hasPhoneReported ? PHONE_POSITION_MAX_AGE_MS : 0)
+  const currentUntil = phoneReportedAt
+    ? addMs(phoneReportedAt, PHONE_POSITION_MAX_AGE_MS)
+    : positionAt;
+  return car && (!currentUntil || car.updatedAt > currentUntil)
     ? { position: { lat: car.lat, lng: car.lng }, positionAt: car.updatedAt }
     : { position, positionAt };
 }

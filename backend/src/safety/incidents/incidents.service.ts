@@ -70,9 +70,10 @@ export class IncidentsService {
 
   /** Moves every open SOS of the reporter, since each one has its own link. */
   async updateSosPosition(reporterId: string, { lat, lng }: LatLng): Promise<void> {
+    const now = this.clock.now();
     await this.database.db
       .update(incidents)
-      .set({ position: { lat, lng }, positionAt: this.clock.now() })
+      .set({ position: { lat, lng }, positionAt: now, phoneReportedAt: now })
       .where(and(eq(incidents.reporterId, reporterId), IS_OPEN_SOS));
   }
 

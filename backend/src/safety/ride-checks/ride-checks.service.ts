@@ -61,7 +61,7 @@ export class RideChecksService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'expire ride checks',
+      name: 'expire-ride-checks',
       intervalMs: SECOND_MS,
       run: () => this.expireDueChecks(),
     });

@@ -69,7 +69,7 @@ export class RideMonitorService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'monitor rides',
+      name: 'monitor-rides',
       intervalMs: MONITOR_INTERVAL_MS,
       run: () => this.monitorRides(),
     });

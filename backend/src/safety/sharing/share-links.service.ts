@@ -34,7 +34,7 @@ export class ShareLinksService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'delete expired share links',
+      name: 'delete-expired-share-links',
       intervalMs: HOUR_MS,
       run: () => this.deleteExpiredLinks(),
     });

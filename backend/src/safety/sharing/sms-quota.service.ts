@@ -27,7 +27,7 @@ export class SmsQuotaService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'delete expired SMS usage',
+      name: 'delete-expired-sms-usage',
       intervalMs: HOUR_MS,
       run: async () => {
         await this.database.db.delete(smsUsage).where(lte(smsUsage.expiresAt, this.clock.now()));

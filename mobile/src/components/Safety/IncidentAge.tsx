@@ -1,4 +1,4 @@
-import { formatStopwatch, HOUR_MS, type IsoTimestamp } from '@adey/core';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type IsoTimestamp } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
@@ -9,17 +9,21 @@ interface IncidentAgeProps {
   time: IsoTimestamp;
 }
 
-/** Counts up each second for an hour, and then shows the day and time. */
+/** Counts seconds for a minute and minutes for an hour, and then shows the day and time. */
 export function IncidentAge({ time }: IncidentAgeProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useTimeFormat();
+  const { formatDateTime, formatTimeUntil } = useTimeFormat();
   const ageMs = Math.max(0, useNow().getTime() - Date.parse(time));
+
+  const formatAge = (): string => {
+    if (ageMs < MINUTE_MS)
+      return t('incidents.secondsAgo', { value: Math.floor(ageMs / SECOND_MS) });
+    return ageMs < HOUR_MS ? formatTimeUntil(time) : formatDateTime(time);
+  };
 
   return (
     <AppText variant="caption" color="textMuted">
-      {ageMs < HOUR_MS
-        ? t('time.past', { duration: formatStopwatch(ageMs) })
-        : formatDateTime(time)}
+      {formatAge()}
     </AppText>
   );
 }

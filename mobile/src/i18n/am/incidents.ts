@@ -4,6 +4,7 @@ export const incidents: typeof english = {
   title: 'ክስተቶች',
   alarm: 'ማንቂያ',
   more: 'ሌሎች {{value}}',
+  secondsAgo: 'ከ{{value}} ሰከንድ በፊት',
   sosFrom: { passenger: 'SOS ከተሳፋሪ', driver: 'SOS ከሹፌር' },
   notAllRight: { passenger: 'ተሳፋሪ እርዳታ ይፈልጋሉ', driver: 'ሹፌር እርዳታ ይፈልጋሉ' },
   reportOf: 'ሪፖርት፦ {{category}}',

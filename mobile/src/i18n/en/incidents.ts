@@ -2,6 +2,7 @@ export const incidents = {
   title: 'Incidents',
   alarm: 'Alarm',
   more: '{{value}} more',
+  secondsAgo: '{{value}} s ago',
   sosFrom: { passenger: 'SOS from passenger', driver: 'SOS from driver' },
   notAllRight: { passenger: 'Passenger needs help', driver: 'Driver needs help' },
   reportOf: 'Report: {{category}}',
