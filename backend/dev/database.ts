@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { escapeIdentifier, type QueryResult } from 'pg';
+import { escapeIdentifier } from 'pg';
 import { runWithClient } from '../src/database/connect';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/adey_dev';
@@ -26,34 +26,23 @@ function quoteDatabaseName(databaseUrl: string): string {
   return escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
-function runMaintenanceQuery(
-  databaseUrl: string,
-  text: string,
-  values?: string[],
-): Promise<QueryResult> {
-  return runWithClient(getDatabaseUrl('postgres', databaseUrl), (client) =>
-    client.query(text, values),
-  );
-}
-
 /** Creates the database unless it exists, as a copy of `templateUrl` when that is given. */
-export async function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
-  const { rowCount } = await runMaintenanceQuery(
-    databaseUrl,
-    'select from pg_database where datname = $1',
-    [getDatabaseName(databaseUrl)],
-  );
-  if (rowCount) return;
-  const template = templateUrl ? quoteDatabaseName(templateUrl) : 'template0';
-  await runMaintenanceQuery(
-    databaseUrl,
-    `create database ${quoteDatabaseName(databaseUrl)} template ${template} encoding 'UTF8'`,
-  );
+export function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
+  return runWithClient(getDatabaseUrl('postgres', databaseUrl), async (client) => {
+    const name = getDatabaseName(databaseUrl);
+    // Two servers can start together.
+    await client.query('select pg_advisory_lock(hashtext($1))', [name]);
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount) return;
+    const template = templateUrl ? quoteDatabaseName(templateUrl) : 'template0';
+    await client.query(
+      `create database ${quoteDatabaseName(databaseUrl)} template ${template} encoding 'UTF8'`,
+    );
+  });
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    databaseUrl,
-    `drop database if exists ${quoteDatabaseName(databaseUrl)} with (force)`,
+  await runWithClient(getDatabaseUrl('postgres', databaseUrl), (client) =>
+    client.query(`drop database if exists ${quoteDatabaseName(databaseUrl)} with (force)`),
   );
 }

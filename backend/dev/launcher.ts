@@ -42,6 +42,7 @@ function startExpo(port: number, apiUrl: string, lanAddress: string | undefined)
 async function main(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
   const lanAddress = values.lan ? getLanAddress() : undefined;
+  console.log('Preparing the database and starting the server…');
   const server = await startDevServer({
     LOG_LEVEL: 'warn',
     ...process.env,

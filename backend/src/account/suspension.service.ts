@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { findTripIdsInProgress, lockUser, updateUser } from '../auth/user.queries';
+import { findFinishableTripIds, lockUser, updateUser } from '../auth/user.queries';
 import { toUserView } from '../auth/user.view';
 import { Refusal } from '../common/refusal';
 import { DatabaseService, type Transaction } from '../database/database.service';
@@ -16,7 +16,7 @@ import { requireOtherOperator } from './active-operators';
 const selectSuspendedParties = definePreparedQuery('select_suspended_parties', (db) => {
   const partyIds = [sql.placeholder('passengerId'), sql.placeholder('driverId')];
   return db
-    .select({ id: users.id })
+    .select()
     .from(users)
     .where(and(inArray(users.id, partyIds), eq(users.status, 'suspended')));
 });
@@ -48,7 +48,7 @@ export class SuspensionService implements OnModuleInit {
     // The trips that an operator booked are for callers, who still expect their cars.
     if (user.role !== 'operator') await this.tripRelease.releaseUserTrips(tx, userId, 'suspended');
     await this.presence.setOffline(tx, userId, 'not_eligible');
-    tx.afterCommit(() => this.closeSocketsUnlessOnTrip(userId));
+    tx.afterCommit(() => this.closeSocketsUnlessOnTrip(user));
     return suspendedUser;
   }
 
@@ -64,13 +64,13 @@ export class SuspensionService implements OnModuleInit {
 
   private async closePartySockets({ passengerId, driverId }: TripRow): Promise<void> {
     const query = selectSuspendedParties(this.database.db);
-    for (const { id } of await query.execute({ passengerId, driverId })) {
-      await this.closeSocketsUnlessOnTrip(id);
+    for (const user of await query.execute({ passengerId, driverId })) {
+      await this.closeSocketsUnlessOnTrip(user);
     }
   }
 
-  private async closeSocketsUnlessOnTrip(userId: string): Promise<void> {
-    const tripIds = await findTripIdsInProgress(this.database.db, userId);
-    if (tripIds.length === 0) this.realtime.closeUserSockets(userId, 'suspended');
+  private async closeSocketsUnlessOnTrip(user: UserRow): Promise<void> {
+    const tripIds = await findFinishableTripIds(this.database.db, user);
+    if (tripIds.length === 0) this.realtime.closeUserSockets(user.id, 'suspended');
   }
 }

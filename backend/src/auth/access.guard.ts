@@ -11,7 +11,7 @@ import {
   type SuspensionException,
 } from './access';
 import { getBearerToken, SessionService } from './session.service';
-import { createSuspendedRefusal, findTripIdsInProgress } from './user.queries';
+import { createSuspendedRefusal, findFinishableTripIds } from './user.queries';
 
 @Injectable()
 export class AccessGuard implements CanActivate {
@@ -44,7 +44,7 @@ export class AccessGuard implements CanActivate {
   private async hasSuspensionException(user: UserRow, context: ExecutionContext): Promise<boolean> {
     const exception = this.getMetadata<SuspensionException>(SUSPENSION_EXCEPTION_KEY, context);
     if (!exception) return false;
-    const tripIds = await findTripIdsInProgress(this.database.db, user.id);
+    const tripIds = await findFinishableTripIds(this.database.db, user);
     if (!exception.tripIdParam) return tripIds.length > 0;
     const { params } = context.switchToHttp().getRequest<AuthenticatedRequest>();
     return tripIds.includes(String(params[exception.tripIdParam]).toLowerCase());

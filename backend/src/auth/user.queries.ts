@@ -30,8 +30,10 @@ export async function updateUser(
   return { ...user, ...changes };
 }
 
-/** The trips that a suspended user may still finish. */
-export async function findTripIdsInProgress(db: Executor, userId: string): Promise<string[]> {
+/** The trips that a suspended user may still finish: those in progress. */
+export async function findFinishableTripIds(db: Executor, user: UserRow): Promise<string[]> {
+  // An operator's trips are her callers', so she is not in the car.
+  if (user.role === 'operator') return [];
   const rows = await db
     .select({ id: trips.id })
     .from(trips)
@@ -40,8 +42,8 @@ export async function findTripIdsInProgress(db: Executor, userId: string): Promi
         eq(trips.status, 'in_progress'),
         // Each branch matches one partial index of open trips.
         or(
-          and(eq(trips.passengerId, userId), isNull(trips.endedAt)),
-          and(eq(trips.driverId, userId), IS_LIVE_WITH_DRIVER),
+          and(eq(trips.passengerId, user.id), isNull(trips.endedAt)),
+          and(eq(trips.driverId, user.id), IS_LIVE_WITH_DRIVER),
         ),
       ),
     );

@@ -17,7 +17,7 @@ export type Environment = Record<string, string | undefined>;
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
 
-export function createTextValidator(
+function createTextValidator(
   isValid: (text: string) => boolean,
   requirement: string,
 ): BaseValidator<string> {

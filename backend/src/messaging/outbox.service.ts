@@ -19,7 +19,7 @@ type Channel = OutboxRow['channel'];
 
 const BATCH_SIZE = 50;
 /** Longer than a sender's timeout. After a crash, another server retries when the lease ends. */
-export const DELIVERY_LEASE_MS = 20 * SECOND_MS;
+const DELIVERY_LEASE_MS = 20 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_MESSAGE_AGE_MS = DAY_MS;
 

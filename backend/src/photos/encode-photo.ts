@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { Refusal } from '../common/refusal';
 
-export const MAX_PHOTO_PIXELS = 65_000_000;
+const MAX_PHOTO_PIXELS = 65_000_000;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 /** The longest side in pixels. A licence must stay legible, and a portrait cheap to download. */
 const MAX_SIDE_BY_KIND = { licence: 2000, portrait: 640 };

@@ -1,6 +1,5 @@
 import { ROLES } from '@adey/core';
 import { Controller, Get, Res } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { Access, AllowSuspendedOnTrip, CurrentUser } from '../auth/access';
 import { Refusal } from '../common/refusal';

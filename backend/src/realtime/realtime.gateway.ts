@@ -8,7 +8,7 @@ import {
 import { HttpAdapterHost } from '@nestjs/core';
 import type { ExtendedError, Socket } from 'socket.io';
 import { getBearerToken, SessionService, type Session } from '../auth/session.service';
-import { createSuspendedRefusal, findTripIdsInProgress } from '../auth/user.queries';
+import { createSuspendedRefusal, findFinishableTripIds } from '../auth/user.queries';
 import { Refusal } from '../common/refusal';
 import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService } from '../database/database.service';
@@ -50,9 +50,9 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
       tx.afterCommit(() => this.realtime.closeSessionSockets(session.id, 'unauthenticated'));
     });
     const triggerSocketCheck = this.sweeper.registerTask({
-      name: 'close-inactive-sockets',
+      name: 'revalidate-sockets',
       intervalMs: MINUTE_MS,
-      run: () => this.closeInactiveSockets(),
+      run: () => this.revalidateSockets(),
     });
     this.redisRelay.startRelay(server, () => {
       triggerSocketCheck();
@@ -73,7 +73,7 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
   private async getAdmittedUser({ user }: Session): Promise<UserRow> {
     if (!user) throw new Refusal('sign_up_required', 'The session has no account yet');
     if (user.status === 'active') return user;
-    const tripIds = await findTripIdsInProgress(this.database.db, user.id);
+    const tripIds = await findFinishableTripIds(this.database.db, user);
     if (tripIds.length === 0) throw createSuspendedRefusal();
     return user;
   }
@@ -90,7 +90,7 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
   private registerSocket(socket: Socket): void {
     const { sessionId, user } = socket.data as { sessionId: string; user: UserRow };
     // Sockets are long-lived and many. Socket.IO's memory guide advises dropping the request.
-    socket.data = { sessionId };
+    socket.data = { sessionId, role: user.role };
     Object.assign(socket.conn, { request: null });
     void socket.join(getSocketRooms(user, sessionId));
     this.realtime.connectionHook.callListeners(socket, user).catch((error: unknown) => {
@@ -98,19 +98,28 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
     });
   }
 
-  /** Catches expired sessions, and any sign-out or suspension that this server did not hear of. */
-  private async closeInactiveSockets(): Promise<void> {
+  /** Catches expired sessions, and any change of access that this server did not hear of. */
+  private async revalidateSockets(): Promise<void> {
     const sockets = [...this.realtime.server.sockets.sockets.values()];
     if (sockets.length === 0) return;
     const sessionIds = sockets.map((socket): string => socket.data.sessionId);
-    for (const sessionId of await this.sessions.findInactiveSessionIds(sessionIds)) {
-      try {
-        await this.getAdmittedUser(await this.sessions.useSession(sessionId));
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        const code = error.code === 'suspended' ? 'suspended' : 'unauthenticated';
-        this.realtime.closeSessionSockets(sessionId, code);
-      }
+    const inactiveSessionIds = new Set(await this.sessions.findInactiveSessionIds(sessionIds));
+    for (const socket of sockets) {
+      const { sessionId, role } = socket.data;
+      if (inactiveSessionIds.has(sessionId) || role === 'operator')
+        await this.revalidateSocket(socket);
+    }
+  }
+
+  private async revalidateSocket(socket: Socket): Promise<void> {
+    const { sessionId, role } = socket.data;
+    try {
+      const user = await this.getAdmittedUser(await this.sessions.useSession(sessionId));
+      if (user.role !== role) socket.disconnect(true);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const code = error.code === 'suspended' ? 'suspended' : 'unauthenticated';
+      this.realtime.closeSessionSockets(sessionId, code);
     }
   }
 }

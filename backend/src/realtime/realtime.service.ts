@@ -20,7 +20,7 @@ function getSessionRoom(sessionId: string): string {
 
 export function getSocketRooms(user: UserRow, sessionId: string): string[] {
   const rooms = [getUserRoom(user.id), getSessionRoom(sessionId)];
-  return user.role === 'operator' && user.status === 'active' ? [...rooms, OPERATORS_ROOM] : rooms;
+  return user.role === 'operator' ? [...rooms, OPERATORS_ROOM] : rooms;
 }
 
 /** Sends events to sockets on any server. Delivery is best effort: clients refetch on reconnect. */

@@ -1,9 +1,9 @@
 import { OperatorRoleService } from '../../src/account/operator-role.service';
 import { SuspensionService } from '../../src/account/suspension.service';
 import { DatabaseService, type Transaction } from '../../src/database/database.service';
-import { TripBookingService } from '../../src/trips/trip-booking.service';
 import { useTestServer, type TestUser } from '../support';
 import {
+  acceptOffer,
   buildTripRequest,
   createTripSteps,
   getOffer,
@@ -12,6 +12,8 @@ import {
   postStatus,
   requestTrip,
 } from '../trips/trip-steps';
+
+const CALLER = { name: 'Almaz', phone: '+251911000111' };
 
 const server = useTestServer();
 const { buildTrack, createOnlineDriver, createRide, driveTrip, getTimeIn } =
@@ -105,6 +107,19 @@ describe('suspension during a trip in progress', () => {
     expect(socket.getEvents('trip')).toMatchObject([{ status: 'completed' }]);
   });
 
+  it('makes no exception for an operator whose caller is in the car', async () => {
+    await server.createOperator();
+    const operator = await server.createOperator();
+    const socket = await server.connectSocket(operator);
+    const driver = await createOnlineDriver();
+    await operator.post('/operator/trips', buildTripRequest({ rider: CALLER })).expect(201);
+    const trip = await acceptOffer(driver);
+    await postStatus(driver, trip, 'arrived').expect(200);
+    await postStatus(driver, trip, 'in_progress').expect(200);
+    await suspendUser(operator);
+    expect(await socket.waitForEvent('session:closed')).toEqual({ code: 'suspended' });
+  });
+
   it('opens that trip and nothing else', async () => {
     const { driver, passenger, trip: pastTrip } = await createRide('completed');
     const trip = await driveTrip(passenger, driver, 'in_progress');
@@ -156,8 +171,8 @@ describe('the operator role', () => {
   it("leaves her callers' bookings with another operator when it is revoked", async () => {
     const remaining = await server.createOperator();
     const leaving = await server.createOperator();
-    const request = buildTripRequest({ rider: { name: 'Almaz', phone: '+251911000111' } });
-    await server.app.get(TripBookingService).createTrip(leaving.user, request);
+    const request = buildTripRequest({ rider: CALLER });
+    await leaving.post('/operator/trips', request).expect(201);
     await revokeOperator(leaving);
     expect((await leaving.get('/trips')).body.items).toEqual([]);
     expect((await remaining.get('/operator/trips')).body.items).toMatchObject([

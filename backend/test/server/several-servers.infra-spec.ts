@@ -124,4 +124,28 @@ describe('a Redis outage', () => {
     redisProxy.restoreConnections();
     expect(await socket.waitForEvent('session:closed')).toEqual({ code: 'unauthenticated' });
   });
+
+  it('ends by disconnecting an operator whose revocation was missed', async () => {
+    const remaining = await first.createOperator();
+    const leaving = await first.createOperator();
+    const socket = await second.connectSocket(leaving);
+    redisProxy.cutConnections();
+    const { ok } = await remaining.post(`/operator/operators/${leaving.id}/revoke`, {
+      reason: 'Left',
+    });
+    redisProxy.restoreConnections();
+    expect(ok).toBe(true);
+    await socket.waitForDisconnect();
+  });
+
+  it('does not stop a server from starting and relaying afterwards', async () => {
+    const hana = await first.createPassenger();
+    redisProxy.cutConnections();
+    await second.restart();
+    const socket = await second.connectSocket(hana);
+    redisProxy.restoreConnections();
+    await socket.waitForEvent('resync');
+    await hana.patch('/account', { language: 'am' }).expect(200);
+    expect(await socket.waitForEvent('account')).toMatchObject({ language: 'am' });
+  });
 });
