@@ -17,6 +17,7 @@ interface PagedQueryOptions<Item> {
   persist?: boolean;
   enabled?: boolean;
   refetchInterval?: number;
+  staleTime?: number;
   /** Shows the items of the previous `queryKey` until the new ones load. */
   keepPrevious?: boolean;
 }
@@ -39,6 +40,7 @@ export function usePagedQuery<Item>({
   persist,
   enabled = true,
   refetchInterval,
+  staleTime,
   keepPrevious,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const queryClient = useQueryClient();
@@ -51,6 +53,7 @@ export function usePagedQuery<Item>({
     meta: { persist },
     enabled,
     refetchInterval,
+    staleTime,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);

@@ -1,4 +1,4 @@
-import type { Trip } from '@adey/core';
+import { MINUTE_MS, type Trip } from '@adey/core';
 
 import { fetchTrips } from '../api/trips';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
@@ -8,5 +8,7 @@ export function usePastTrips(): PagedQuery<Trip> {
     queryKey: ['trips', 'past'],
     fetchPage: (cursor) => fetchTrips('past', cursor),
     persist: true,
+    // Any change to a trip invalidates this query.
+    staleTime: 5 * MINUTE_MS,
   });
 }

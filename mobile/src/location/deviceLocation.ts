@@ -13,6 +13,8 @@ export const deviceLocationSource: LocationSource = {
         accuracy: Location.Accuracy.High,
         timeInterval: FOREGROUND_HEARTBEAT_MS,
         distanceInterval: 0,
+        // Closing this Android dialog returns to the app, which reopens the watcher and the dialog.
+        mayShowUserSettingsDialog: false,
       },
       ({ coords }) => onFix(convertToFix(coords)),
       onError,

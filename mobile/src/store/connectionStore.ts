@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { probeHealth } from '../api/health';
 import { reachabilityEmitter } from '../api/http';
-import { socketStatusEmitter, subscribeToServerEvent } from '../api/socket';
+import { getSocket, socketStatusEmitter, subscribeToServerEvent } from '../api/socket';
 import { onAppForeground } from '../device/appState';
 import { getServices } from '../services';
 import { coalesceCalls } from '../utils/coalesceCalls';
@@ -22,10 +22,12 @@ interface ConnectionState {
 }
 
 const OFFLINE_PROBE_INTERVAL_MS = 3 * SECOND_MS;
+const SOCKET_WAIT_MS = 2 * SECOND_MS;
 
 export const useConnectionStore = create<ConnectionState>(() => ({ isOffline: false }));
 
 const resyncEmitter = createEmitter();
+let resyncTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Fires whenever events may have been missed: on reconnecting, and on returning to the app. */
 export const onResync = resyncEmitter.subscribe;
@@ -34,10 +36,24 @@ export function useIsOffline(): boolean {
   return useConnectionStore((state) => state.isOffline);
 }
 
+function emitResync(): void {
+  clearTimeout(resyncTimer);
+  resyncEmitter.emit();
+}
+
+/** Waits briefly for the socket, whose connection would otherwise cause a second resync. */
+function resyncAfterOutage(): void {
+  const socket = getSocket();
+  if (!socket || socket.isConnected()) return emitResync();
+  clearTimeout(resyncTimer);
+  resyncTimer = setTimeout(emitResync, SOCKET_WAIT_MS);
+  socket.reconnect();
+}
+
 function setOffline(isOffline: boolean): void {
   if (useConnectionStore.getState().isOffline === isOffline) return;
   useConnectionStore.setState({ isOffline });
-  if (!isOffline) resyncEmitter.emit();
+  if (!isOffline) resyncAfterOutage();
 }
 
 export const checkConnection = coalesceCalls(async () => setOffline(!(await probeHealth())));
@@ -53,21 +69,24 @@ export function startConnectionMonitor(): Unsubscribe {
   return combineSubscriptions(
     NetInfo.addEventListener(() => void checkConnection()),
     reachabilityEmitter.subscribe((hasAnswered) => {
-      if (hasAnswered) setOffline(false);
-      else if (!useConnectionStore.getState().isOffline) void checkConnection();
+      const contradictsState = hasAnswered === useConnectionStore.getState().isOffline;
+      if (contradictsState) void checkConnection();
     }),
     socketStatusEmitter.subscribe((isConnected) => {
       void checkConnection();
-      if (isConnected) resyncEmitter.emit();
+      if (!isConnected) return;
+      useConnectionStore.setState({ isOffline: false });
+      emitResync();
     }),
-    subscribeToServerEvent('resync', () => resyncEmitter.emit()),
+    subscribeToServerEvent('resync', emitResync),
     onAppForeground(() => {
       void checkConnection();
-      resyncEmitter.emit();
+      emitResync();
     }),
     startInterval(() => {
       if (useConnectionStore.getState().isOffline) void checkConnection();
     }, OFFLINE_PROBE_INTERVAL_MS),
+    () => clearTimeout(resyncTimer),
     () => resetStore(useConnectionStore),
   );
 }

@@ -18,6 +18,7 @@ import { uploadQueue } from './queueUpload';
 import { useSessionStore } from './sessionStore';
 import { hasLiveTrip } from './tripSelectors';
 import { onTripChange, useTripStore } from './tripStore';
+import { refreshStaleTrips } from './tripSync';
 
 const TICK_INTERVAL_MS = SECOND_MS;
 const POINT_INTERVAL_MS = FOREGROUND_HEARTBEAT_MS;
@@ -100,7 +101,7 @@ export async function sendDueReports(): Promise<void> {
   closeExpiredOffer();
   setPresenceProblem(findPresenceProblem(nowMs));
   state.backgroundReportAtMs = isAppInForeground() ? null : nowMs;
-  await Promise.all([sendHeartbeatIfDue(nowMs), uploadQueueIfDue(nowMs)]);
+  await Promise.all([sendHeartbeatIfDue(nowMs), uploadQueueIfDue(nowMs), refreshStaleTrips()]);
 }
 
 function sendReportsNow(): void {
@@ -116,7 +117,9 @@ export function startDriverReporting(): Unsubscribe {
     onAppStateChange(() => void sendDueReports()),
     onResync(sendReportsNow),
     usePositionStore.subscribe(({ fix }, previous) => {
-      if (fix !== previous.fix) recordPoint();
+      if (fix === previous.fix) return;
+      recordPoint();
+      if (usePresenceStore.getState().problem === 'no_fix') setPresenceProblem(null);
     }),
     // Her first position after accepting shows the passenger the car.
     onTripChange((trip, previous) => {

@@ -139,6 +139,22 @@ describe('the connection', () => {
     expect(isOffline()).toBe(false);
   });
 
+  it.each(['connected', 'disconnected'] as const)(
+    'refetches the trips once after an outage that leaves the socket %s',
+    async (socketState) => {
+      const server = await launchAs('passenger');
+      server.api.onAny().networkError();
+      server.socket.setState('disconnected');
+      await flushPromises();
+      server.api.reset();
+      await advanceSeconds(4);
+      server.socket.setState(socketState);
+      await advanceSeconds(10);
+
+      expect(server.api.history.get.filter(({ url }) => url === '/trips')).toHaveLength(1);
+    },
+  );
+
   it('times a request out after 15 s', async () => {
     const server = await launchAs('passenger');
     server.api.onGet('/favourites').timeout();
@@ -188,6 +204,14 @@ describe('a trip', () => {
     await advanceSeconds(20);
 
     expect(getCurrentTrip()?.status).toBe('assigned');
+  });
+
+  it('whose cancel event was lost on a working socket reaches the driver within 30 s', async () => {
+    const server = await launchAs('driver', { trips: [buildTrip({ status: 'arriving' })] });
+    server.trips.set(TRIP_ID, buildTrip({ status: 'cancelled', version: 2 }));
+    await advanceSeconds(30);
+
+    expect(getCurrentTrip()?.status).toBe('cancelled');
   });
 
   it('that ended stays across restarts until it is dismissed', async () => {

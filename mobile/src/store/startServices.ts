@@ -53,6 +53,9 @@ export function startServices(services: AppServices): Unsubscribe {
     startConnectionMonitor(),
     startSessionMonitor(),
     startPermissionMonitor(),
-    onResync(() => void queryClient.invalidateQueries()),
+    onResync(() => {
+      // Returning to the foreground is a resync too, so lists need no mobile data until then.
+      if (isAppInForeground() || !isDriverOnDuty()) void queryClient.invalidateQueries();
+    }),
   );
 }

@@ -1,6 +1,7 @@
-import { isFinalStatus, SECOND_MS } from '@adey/core';
+import { isFinalStatus, isTripLive, MINUTE_MS, SECOND_MS, type Trip } from '@adey/core';
 
 import { hasErrorCode, ignoreApiError } from '../api/apiError';
+import { getServerNowMs } from '../api/serverClock';
 import { serverEventEmitter, subscribeToServerEvent } from '../api/socket';
 import { fetchOpenTrips, fetchTrip } from '../api/trips';
 import { getCachedToken, loadToken } from '../storage/sessionToken';
@@ -15,10 +16,13 @@ import { checkConnection, onResync } from './connectionStore';
 import { hasLiveTrip } from './tripSelectors';
 import { getStoredTrip, receiveTrip, releaseTrip, useTripStore } from './tripStore';
 
-const SILENCE_CHECK_INTERVAL_MS = 8 * SECOND_MS;
+const CHECK_INTERVAL_MS = 8 * SECOND_MS;
+const MAX_AGE_BEFORE_PICKUP_MS = 30 * SECOND_MS;
+const MAX_AGE_IN_PROGRESS_MS = 2 * MINUTE_MS;
 
 const silentSocketEmitter = createEmitter();
 let hasSocketActivity = false;
+let refreshedAtMs = 0;
 
 export const onSilentSocket = silentSocketEmitter.subscribe;
 
@@ -47,9 +51,21 @@ async function loadTrips(): Promise<void> {
 }
 
 export const refreshTrips = coalesceCalls(async () => {
+  refreshedAtMs = getServerNowMs();
   await loadTrips().catch(ignoreApiError);
   useTripStore.setState({ isLoaded: true });
 });
+
+function isStale(trip: Trip): boolean {
+  const maxAgeMs =
+    trip.status === 'in_progress' ? MAX_AGE_IN_PROGRESS_MS : MAX_AGE_BEFORE_PICKUP_MS;
+  return isTripLive(trip) && getServerNowMs() - refreshedAtMs >= maxAgeMs;
+}
+
+/** A working socket can still miss an event, when a server stops between commit and publish. */
+export async function refreshStaleTrips(): Promise<void> {
+  if (useTripStore.getState().trips.some(isStale)) await refreshTrips();
+}
 
 export function recordSocketActivity(): void {
   hasSocketActivity = true;
@@ -71,6 +87,7 @@ export function startTripSync(): Unsubscribe {
     subscribeToServerEvent('trip', receiveTrip),
     serverEventEmitter.subscribe(recordSocketActivity),
     onResync(() => void refreshTrips()),
-    startInterval(pollIfSocketIsSilent, SILENCE_CHECK_INTERVAL_MS),
+    startInterval(() => void refreshStaleTrips(), CHECK_INTERVAL_MS),
+    startInterval(pollIfSocketIsSilent, CHECK_INTERVAL_MS),
   );
 }
