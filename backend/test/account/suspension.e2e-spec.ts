@@ -9,6 +9,7 @@ import {
   getOffer,
   getOutcome,
   getTrip,
+  PICKUP,
   postStatus,
   requestTrip,
 } from '../trips/trip-steps';
@@ -95,6 +96,14 @@ describe('suspension during a trip in progress', () => {
     });
     expect(ok).toBe(true);
     await postStatus(driver, trip, 'completed').expect(200);
+  });
+
+  it("keeps the driver's position flowing to the passenger", async () => {
+    const { driver, passenger } = await createRide('in_progress');
+    await suspendUser(driver);
+    const passengerSocket = await server.connectSocket(passenger);
+    (await server.connectSocket(driver)).client.emit('position', PICKUP);
+    expect(await passengerSocket.waitForEvent('trip:position')).toMatchObject({ lat: PICKUP.lat });
   });
 
   it('keeps her socket open until the trip ends', async () => {
