@@ -59,8 +59,10 @@ export function createSimulatedLocationSource(browser: LocationSource): Location
     }
 
     async function handleBrowserError(): Promise<void> {
+      hasBrowserFixInCity = false;
+      // A newer fix can arrive during this request, and then the error is out of date.
       if (await fetchIsDemoEnabled()) await startSimulation();
-      else onError();
+      else if (!hasBrowserFixInCity) onError();
     }
 
     // The browser reports nothing while its permission prompt is unanswered.

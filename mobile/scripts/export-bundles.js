@@ -8,6 +8,8 @@ const rootEnvFile = path.join(__dirname, '../../.env');
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeArguments =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+// As in a Gradle release build, a source map takes the debug data out of the bytecode.
+const sourceMapArguments = platform === 'web' ? [] : ['--source-maps'];
 
 // The server and the web app that it serves share one settings file.
 if (existsSync(rootEnvFile)) process.loadEnvFile(rootEnvFile);
@@ -22,6 +24,7 @@ const { status } = spawnSync(
     '--output-dir',
     outputDirectory,
     ...bytecodeArguments,
+    ...sourceMapArguments,
   ],
   {
     cwd: path.join(__dirname, '..'),

@@ -9,7 +9,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
-  titleColor?: ColorName;
   icon?: LucideIcon;
   iconColor?: ColorName;
   leading?: ReactNode;
@@ -21,7 +20,6 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
-  titleColor,
   icon: Icon,
   iconColor = 'brand',
   leading,
@@ -36,9 +34,7 @@ export function ListRow({
       {Icon && <Icon size={22} color={colors[iconColor]} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="strong" color={titleColor}>
-          {title}
-        </AppText>
+        <AppText variant="strong">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="textMuted">
             {subtitle}

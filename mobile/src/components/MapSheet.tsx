@@ -87,6 +87,9 @@ export function MapSheet({
           animateOnMount={modal}
           enablePanDownToClose={modal}
           enableContentPanningGesture={false}
+          // Over-drag pads the sheet past its container, which a focused input can then scroll.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           onClose={modal ? onClose : undefined}
           handleComponent={SheetHandle}

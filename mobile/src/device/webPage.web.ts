@@ -1,4 +1,5 @@
 import { WEB_BASE_PATH } from '../settings';
+import './webPage.css';
 
 export function setPageLanguage(language: string): void {
   document.documentElement.lang = language;

@@ -22,7 +22,7 @@ function toCodedError(error: unknown): CodedError {
 }
 
 /** Translates a field error code or a refusal code. Any other string is returned unchanged. */
-export function translateErrorCode(code: string): string {
+function translateErrorCode(code: string): string {
   if (isKeyOf(en.fields, code)) return i18n.t(`fields.${code}`);
   if (isKeyOf(en.refusals, code)) return i18n.t(`refusals.${code}`);
   return code;
