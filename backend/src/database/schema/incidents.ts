@@ -10,7 +10,6 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgEnum, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns';
 import { trips } from './trips';
-import { users } from './users';
 
 export const incidentKindEnum = pgEnum('incident_kind', INCIDENT_KINDS);
 export const reportCategoryEnum = pgEnum('report_category', REPORT_CATEGORIES);
