@@ -21,6 +21,10 @@ function createRangeRefusal(message: string): Refusal {
   return new Refusal('invalid_input', message, { to: 'out_of_range' });
 }
 
+function ignoreCancelledDownload(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+}
+
 @Controller('operator')
 @Access('operator')
 export class ReportsController {
@@ -66,6 +70,8 @@ export class ReportsController {
     if (range.to < range.from) throw createRangeRefusal('to is before from');
     const chunks = await this.exporter.exportCsv(operator.id, name, range);
     // On an error `pipeline` breaks the connection, so a partial file never looks complete.
-    await pipeline(chunks, response.attachment(getExportFileName(name, range)));
+    await pipeline(chunks, response.attachment(getExportFileName(name, range))).catch(
+      ignoreCancelledDownload,
+    );
   }
 }

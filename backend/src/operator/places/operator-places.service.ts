@@ -30,6 +30,12 @@ function toOperatorPlace(place: CatalogPlace): OperatorPlace {
   };
 }
 
+/** Most recently changed first, and then the famous places. */
+function comparePlaces(first: CatalogPlace, second: CatalogPlace): number {
+  const getFame = ({ prominence }: CatalogPlace): number => (prominence === 'famous' ? 1 : 0);
+  return second.revision - first.revision || getFame(second) - getFame(first);
+}
+
 function parsePlaceDto(dto: CreatePlaceDto): PlaceDetails {
   const { name = '', nameAm = '', altNames = '', kind, lat, lng } = dto;
   if (name === '' && nameAm === '') {
@@ -50,11 +56,11 @@ export class OperatorPlacesService {
     private readonly audit: AuditService,
   ) {}
 
-  /** The best matches for `text`, or without it all places, most recently changed first. */
+  /** The best matches for `text`, or without it all places. */
   listPlaces(text: string | undefined, offset = 0): Page<OperatorPlace> {
     const places = text
       ? this.catalog.searchPlaces(text, PAGE_SIZE)
-      : this.catalog.listPlaces().sort((first, second) => second.revision - first.revision);
+      : this.catalog.listPlaces().sort(comparePlaces);
     const end = offset + PAGE_SIZE;
     return {
       items: places.slice(offset, end).map(toOperatorPlace),

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable } from '../../../components/Operator/DataTable';
 import { FigureCards } from '../../../components/Operator/FigureCards';
-import { formatInteger } from '../../../i18n';
 import { createPlaceColumns } from './placeColumns';
 import { RefusedRows } from './RefusedRows';
 
@@ -19,10 +18,10 @@ export function ImportPreview({ result }: ImportPreviewProps): ReactElement {
     <>
       <FigureCards
         figures={[
-          { label: t('places.import.added'), value: formatInteger(added) },
-          { label: t('places.import.changed'), value: formatInteger(changed) },
-          { label: t('places.import.unchanged'), value: formatInteger(updated - changed) },
-          { label: t('places.import.refused'), value: formatInteger(refused.length) },
+          { label: t('places.import.added'), value: added },
+          { label: t('places.import.changed'), value: changed },
+          { label: t('places.import.unchanged'), value: updated - changed },
+          { label: t('places.import.refused'), value: refused.length },
         ]}
       />
       <RefusedRows rows={refused} />

@@ -76,8 +76,8 @@ export function PlacesScreen({ route, navigation }: OperatorScreenProps<'Places'
               value={searchText}
               onChange={(text) => navigation.setParams({ q: text || undefined })}
             />
-            <MapCard>
-              <MapCamera points={places} fitKey={searchText} />
+            <MapCard large>
+              <MapCamera points={searchText ? places : []} fitKey={searchText} />
               <DotLayer dots={dots} onDotPress={openEditor} />
             </MapCard>
             <AppText variant="small" color="textMuted">

@@ -9,10 +9,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { Column } from '../../../components/Flex';
+import { Column, Row } from '../../../components/Flex';
 import { DotLayer, MapCamera, MapCard, type MapDot } from '../../../components/Map';
 import { Columns } from '../../../components/Operator/Columns';
-import { DetailList } from '../../../components/Operator/DetailList';
 import { FilterChips } from '../../../components/Operator/FilterChips';
 import { Panel } from '../../../components/Operator/Panel';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
@@ -58,6 +57,7 @@ export function NoDriverPanel({ cells }: NoDriverPanelProps): ReactElement {
   const { formatClock } = useTimeFormat();
   const [period, setPeriod] = useState<DayPeriod>('allDay');
   const cellCounts = countByCell(cells, period);
+  const topAreas = countByArea(cellCounts, language).slice(0, LISTED_AREA_COUNT);
 
   function createHourBar(hour: number): StackedBar {
     const label = formatClock(addMs(getAddisDayStart(ANY_DAY), hour * HOUR_MS));
@@ -96,11 +96,14 @@ export function NoDriverPanel({ cells }: NoDriverPanelProps): ReactElement {
           <AppText variant="label">
             {t(cellCounts.length > 0 ? 'reports.noDriver.areas' : 'reports.noDriver.emptyPeriod')}
           </AppText>
-          <DetailList
-            details={countByArea(cellCounts, language)
-              .slice(0, LISTED_AREA_COUNT)
-              .map(([area, count]) => ({ label: area, value: formatInteger(count) }))}
-          />
+          {topAreas.map(([area, count]) => (
+            <Row key={area} justify="space-between">
+              <AppText variant="caption" color="textMuted">
+                {area}
+              </AppText>
+              <AppText variant="label">{formatInteger(count)}</AppText>
+            </Row>
+          ))}
         </Column>
       </Columns>
     </Panel>

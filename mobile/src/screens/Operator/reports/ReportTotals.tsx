@@ -1,8 +1,9 @@
 import type { ReportFigures } from '@adey/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FigureCard } from '../../../components/FigureCard';
+import { Columns } from '../../../components/Operator/Columns';
 import { FigureCards } from '../../../components/Operator/FigureCards';
-import { formatInteger } from '../../../i18n';
 import { toWaitMinutes } from './waitMinutes';
 
 interface ReportTotalsProps {
@@ -19,26 +20,28 @@ export function ReportTotals({ totals }: ReportTotalsProps): ReactElement {
     totals.cancelledBySystemCount;
 
   return (
-    <FigureCards
-      figures={[
-        { label: t('reports.totals.requests'), value: formatInteger(totals.requestCount) },
-        {
-          label: t('reports.totals.served'),
-          value: servedShare === null ? null : `${Math.round(servedShare * 100)}%`,
-        },
-        {
-          label: t('reports.totals.medianWait'),
-          value: toWaitMinutes(totals.medianWaitSeconds),
-          unit: minutesUnit,
-        },
-        {
-          label: t('reports.totals.p90Wait'),
-          value: toWaitMinutes(totals.p90WaitSeconds),
-          unit: minutesUnit,
-        },
-        { label: t('reports.totals.cancellations'), value: formatInteger(cancelledCount) },
-        { label: t('reports.totals.fares'), value: formatInteger(totals.fares) },
-      ]}
-    />
+    <Columns weights={[3, 1]}>
+      <FigureCards
+        figures={[
+          { label: t('reports.totals.requests'), value: totals.requestCount },
+          {
+            label: t('reports.totals.served'),
+            value: servedShare === null ? null : `${Math.round(servedShare * 100)}%`,
+          },
+          {
+            label: t('reports.totals.medianWait'),
+            value: toWaitMinutes(totals.medianWaitSeconds)?.toFixed(1),
+            unit: minutesUnit,
+          },
+          {
+            label: t('reports.totals.p90Wait'),
+            value: toWaitMinutes(totals.p90WaitSeconds)?.toFixed(1),
+            unit: minutesUnit,
+          },
+          { label: t('reports.totals.cancellations'), value: cancelledCount },
+        ]}
+      />
+      <FigureCard label={t('reports.totals.fares')} value={totals.fares} color="brand" />
+    </Columns>
   );
 }
