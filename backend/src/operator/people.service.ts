@@ -13,7 +13,7 @@ import {
   type Role,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and, eq, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, lte, ne, or, type SQL } from 'drizzle-orm';
 import { toUserView } from '../auth/user.view';
 import { Clock } from '../common/clock';
 import { Keyset, PAGE_QUERY_LIMIT, toPage, type Cursor } from '../common/pagination';
@@ -29,7 +29,7 @@ import {
 import { findApplication, listPendingApplications } from './application.queries';
 import type { PeopleQueryDto } from './operator.dto';
 import { listRatings } from './rating.queries';
-import { matchDriverPlate, matchUser } from './search-conditions';
+import { findUserIds, matchDriverPlate, matchIds, matchUser } from './search-conditions';
 
 interface PersonRow {
   user: UserRow;
@@ -60,7 +60,7 @@ export class PeopleService {
       and(
         eq(users.role, role),
         ne(users.status, 'deleted'),
-        q ? this.matchQuery(role, q) : undefined,
+        q ? await this.matchQuery(role, q) : undefined,
         queue && this.matchQueue(queue),
         USER_KEYSET.getCondition(cursor),
       ),
@@ -92,14 +92,10 @@ export class PeopleService {
       .limit(PAGE_QUERY_LIMIT);
   }
 
-  private matchQuery(role: Role, query: string): SQL | undefined {
-    if (role !== 'driver') return matchUser(query);
-    const idsByPlate = this.database.db
-      .select({ id: driverProfiles.userId })
-      .from(driverProfiles)
-      .where(matchDriverPlate(query));
-    // Unlike `in`, an array lets PostgreSQL combine the primary key with the other indexes.
-    return or(matchUser(query), sql`${users.id} = any(array${idsByPlate})`);
+  private async matchQuery(role: Role, query: string): Promise<SQL | undefined> {
+    const condition = or(matchUser(query), role === 'driver' ? matchDriverPlate(query) : undefined);
+    const userIds = await findUserIds(this.database.db, and(eq(users.role, role), condition));
+    return userIds ? matchIds(users.id, userIds) : condition;
   }
 
   private matchQueue(queue: PeopleQueue): SQL | undefined {

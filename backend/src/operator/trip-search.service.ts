@@ -10,21 +10,34 @@ import {
   type Page,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gte, inArray, isNotNull, isNull, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { Keyset, PAGE_QUERY_LIMIT, toPage, type Cursor } from '../common/pagination';
 import { DatabaseService } from '../database/database.service';
 import { trips } from '../database/schema/trips';
 import { users } from '../database/schema/users';
 import { loadOperatorTripViewer } from './operator-trip.view';
 import type { OpenTripQueryDto, PastTripQueryDto } from './operator.dto';
-import { matchRider, matchTripPlate, matchUser } from './search-conditions';
+import {
+  findUserIds,
+  matchParty,
+  matchPartyIds,
+  matchRider,
+  matchTripPlate,
+  matchUser,
+} from './search-conditions';
 
 const TRIP_KEYSET = new Keyset(trips.createdAt, trips.id, 'desc');
 const GROUP_CONDITIONS: Record<OpenTripGroup, SQL> = {
   searching: isNotNull(trips.searchExpiresAt),
   pre_orders: isNotNull(trips.scheduledFor),
 };
-const MAX_LISTED_USER_IDS = 200;
+/**
+ * No index has the order of a row value, so PostgreSQL looks the matches up and sorts them. With
+ * the keyset's order it may scan the whole history, newest first, for a rare match.
+ */
+const NEWEST_FIRST_BY_SORTING = sql`(${trips.createdAt}, ${trips.id}) desc`;
+/** The trips of more users than this are frequent enough for that scan to be the faster plan. */
+const MAX_USERS_FOR_INDEX_LOOKUP = 200;
 const CALLER_HISTORY_TRIP_COUNT = 10;
 const CALLER_HISTORY_STOP_COUNT = 5;
 
@@ -46,23 +59,23 @@ function matchDay(day: IsoDay): SQL | undefined {
 export class TripSearchService {
   constructor(private readonly database: DatabaseService) {}
 
-  async listOpenTrips({ q, group, cursor }: OpenTripQueryDto): Promise<Page<OperatorTrip>> {
-    const condition = and(
+  listOpenTrips({ q, group, cursor }: OpenTripQueryDto): Promise<Page<OperatorTrip>> {
+    const filter = and(
       isNull(trips.endedAt),
       group && GROUP_CONDITIONS[group],
-      await this.matchQuery(q),
+      TRIP_KEYSET.getCondition(cursor),
     );
-    return this.listTrips(condition, cursor);
+    return this.listTrips(filter, q);
   }
 
-  async listPastTrips({ q, day, userId, cursor }: PastTripQueryDto): Promise<Page<OperatorTrip>> {
-    const condition = and(
+  listPastTrips({ q, day, userId, cursor }: PastTripQueryDto): Promise<Page<OperatorTrip>> {
+    const filter = and(
       isNotNull(trips.endedAt),
       day ? matchDay(day) : undefined,
-      userId ? or(eq(trips.passengerId, userId), eq(trips.driverId, userId)) : undefined,
-      await this.matchQuery(q),
+      userId ? matchPartyIds([userId]) : undefined,
+      TRIP_KEYSET.getCondition(cursor),
     );
-    return this.listTrips(condition, cursor);
+    return this.listTrips(filter, q);
   }
 
   async getCallerHistory(phone: string): Promise<CallerHistory> {
@@ -81,40 +94,41 @@ export class TripSearchService {
     return { name: rows[0]?.name ?? null, stops: stops.slice(0, CALLER_HISTORY_STOP_COUNT) };
   }
 
-  private async listTrips(
-    condition: SQL | undefined,
-    cursor?: Cursor,
-  ): Promise<Page<OperatorTrip>> {
-    const { db } = this.database;
-    const rows = await db
+  private async listTrips(filter: SQL | undefined, query?: string): Promise<Page<OperatorTrip>> {
+    const rows = await this.database.db
       .select()
       .from(trips)
-      .where(and(condition, TRIP_KEYSET.getCondition(cursor)))
+      .where(query ? inArray(trips.id, await this.searchTripIds(filter, query)) : filter)
       .orderBy(...TRIP_KEYSET.order)
       .limit(PAGE_QUERY_LIMIT);
-    const toView = await loadOperatorTripViewer(db, rows);
+    const toView = await loadOperatorTripViewer(this.database.db, rows);
     return toPage(rows, ({ createdAt, id }) => ({ time: createdAt, id }), toView);
   }
 
-  private async matchQuery(query: string | undefined): Promise<SQL | undefined> {
-    if (!query) return undefined;
+  /** Returns a page of matches by party and a page by rider or plate, which need different plans. */
+  private async searchTripIds(filter: SQL | undefined, query: string): Promise<string[]> {
     const { db } = this.database;
-    const matches = await db
-      .select({ id: users.id })
-      .from(users)
-      .where(matchUser(query))
-      .limit(MAX_LISTED_USER_IDS);
-    // A short list of ids lets PostgreSQL use the indexes by party. A common name is faster to
-    // find by scanning the newest trips, which is the plan that a subquery gets.
-    const userIds =
-      matches.length < MAX_LISTED_USER_IDS
-        ? matches.map((user) => user.id)
-        : db.select({ id: users.id }).from(users).where(matchUser(query));
-    return or(
-      inArray(trips.passengerId, userIds),
-      inArray(trips.driverId, userIds),
-      matchRider(query),
-      matchTripPlate(query),
-    );
+    const userIds = await findUserIds(db, matchUser(query));
+    const hasFewUsers = userIds !== null && userIds.length <= MAX_USERS_FOR_INDEX_LOOKUP;
+    const byParty = await db
+      .select({ id: trips.id, createdAt: trips.createdAt })
+      .from(trips)
+      .where(and(filter, userIds ? matchPartyIds(userIds) : matchParty(query)))
+      .orderBy(...(hasFewUsers ? [NEWEST_FIRST_BY_SORTING] : TRIP_KEYSET.order))
+      .limit(PAGE_QUERY_LIMIT);
+    const pageEnd = byParty[PAGE_QUERY_LIMIT - 1]?.createdAt;
+    const byRiderOrPlate = await db
+      .select({ id: trips.id })
+      .from(trips)
+      .where(
+        and(
+          filter,
+          pageEnd && gte(trips.createdAt, pageEnd),
+          or(matchRider(query), matchTripPlate(query)),
+        ),
+      )
+      .orderBy(NEWEST_FIRST_BY_SORTING)
+      .limit(PAGE_QUERY_LIMIT);
+    return [...byParty, ...byRiderOrPlate].map((trip) => trip.id);
   }
 }

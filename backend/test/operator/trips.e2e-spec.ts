@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Trip, type TripCorrection } from '@adey/core';
+import { sql } from 'drizzle-orm';
 import { useTestServer, type TestUser } from '../support';
 import {
   acceptOffer,
@@ -222,6 +223,16 @@ describe('past trips', () => {
     await correctTrip(trip, 'cancel');
 
     expect(await listPastTripIds({ q })).toEqual([trip.id]);
+  });
+
+  it('finds a trip by a name that too many users have to list', async () => {
+    await server.db.execute(sql`
+      insert into users (role, name, phone, language, created_at)
+      select 'passenger', 'ሐና', '', 'am', ${server.clock.now()} from generate_series(1, 1000)`);
+    const { trip } = await createRide('completed');
+    await correctTrip(await bookForCaller(), 'cancel');
+
+    expect(await listPastTripIds({ q: 'Hana' })).toEqual([trip.id]);
   });
 
   it('finds a trip at 00:30 by its day in Addis Ababa', async () => {

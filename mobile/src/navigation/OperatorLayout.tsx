@@ -15,6 +15,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../components/Badge';
+import { BannerLayout } from '../components/Banner';
 import { Sidebar } from '../components/Operator/Sidebar';
 import { IncidentAlarm } from '../components/Safety/IncidentAlarm';
 import { useDeskUpdates } from '../hooks/useDeskUpdates';
@@ -64,6 +65,9 @@ export function OperatorLayout({ state, navigation, children }: OperatorLayoutPr
   useDeskUpdates();
   useKeyboardShortcut('F2', () => navigation.navigate('CallerBooking'));
 
+  const openIncident = (incidentId: string): void =>
+    navigation.navigate('Incident', { incidentId });
+
   const badges: Partial<Record<Section, ReactElement>> = {};
   if (incidentCount > 0) badges.Incidents = <Badge tone="danger" label={`${incidentCount}`} />;
   if (applications.items.length > 0) {
@@ -88,8 +92,7 @@ export function OperatorLayout({ state, navigation, children }: OperatorLayoutPr
           />
         )}
         <View role="main" style={styles.page}>
-          <IncidentAlarm onOpen={(incidentId) => navigation.navigate('Incident', { incidentId })} />
-          {children}
+          <BannerLayout banners={<IncidentAlarm onOpen={openIncident} />}>{children}</BannerLayout>
         </View>
       </View>
     </SideDrawer>

@@ -25,8 +25,19 @@ interface TimelineEvent {
   details: (string | null)[];
 }
 
+const REASON_CODES = [
+  ...DRIVER_CANCEL_REASONS,
+  'account_deleted',
+  'application_changed',
+  'blocked',
+  'licence_expired',
+  'role_changed',
+  'suspended',
+] as const;
+
+/** Translates the reason code of a driver or of the system. Typed reasons are shown as they are. */
 export function formatReason(reason: string): string {
-  const reasonCode = DRIVER_CANCEL_REASONS.find((code) => code === reason);
+  const reasonCode = REASON_CODES.find((code) => code === reason);
   return reasonCode ? i18n.t(`operator.trip.reasons.${reasonCode}`) : reason;
 }
 

@@ -98,6 +98,12 @@ export const operator: typeof english.operator = {
       other: 'ሌላ ምክንያት',
       no_show: 'ተሳፋሪ አልመጡም',
       unsafe: 'የደህንነት ስጋት',
+      account_deleted: 'መለያ ተሰርዟል',
+      application_changed: 'ሹፌሯ ማመልከቻቸውን ለውጠዋል',
+      blocked: 'አንዳቸው ሌላውን አግደዋል',
+      licence_expired: 'የሹፌሯ መንጃ ፈቃድ አብቅቷል',
+      role_changed: 'አንዳቸው ኦፕሬተር ሆነዋል',
+      suspended: 'መለያ ታግዷል',
     },
     flags: {
       no_track: 'መስመሩ ያልተመዘገበ ክፍያ',

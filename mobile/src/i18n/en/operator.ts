@@ -96,6 +96,12 @@ export const operator = {
       other: 'Another reason',
       no_show: 'The passenger did not come',
       unsafe: 'Felt unsafe',
+      account_deleted: 'An account was deleted',
+      application_changed: 'The driver changed her application',
+      blocked: 'One of them blocked the other',
+      licence_expired: 'The driver’s licence expired',
+      role_changed: 'One of them became an operator',
+      suspended: 'An account was suspended',
     },
     flags: {
       no_track: 'Fare without a track',
