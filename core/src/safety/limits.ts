@@ -5,7 +5,7 @@ export const DEFAULT_EMERGENCY_NUMBERS = { police: '991', ambulance: '939', desk
 export const SOS_ESCALATION_DELAY_MS = MINUTE_MS;
 export const MAX_INCIDENT_TEXT_LENGTH = 1000;
 export const MAX_OPEN_REPORTS = 10;
-export const REPORT_WINDOW_MS = 7 * DAY_MS;
+const REPORT_WINDOW_MS = 7 * DAY_MS;
 
 export const MAX_TRUSTED_CONTACTS = 5;
 /** Night is the twelve dark hours of the Ethiopian clock. */

@@ -20,7 +20,7 @@ import { loadTripDetails, type TripDetails } from '../../trips/trip-details';
 import { getIncident, IS_OPEN_INCIDENT, type LocatedIncident } from './incident.queries';
 import { toIncidentView, toOperatorIncidentView } from './incident.view';
 
-export interface NewIncident {
+interface NewIncident {
   id?: string;
   kind: IncidentKind;
   urgent?: boolean;

@@ -8,7 +8,7 @@ const SILENCE_MS = 4 * MINUTE_MS;
 /** Bounds the stored state of a stationary car. */
 const STATIONARY_SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
 
-export interface RideObservation {
+interface RideObservation {
   destination: LatLng;
   /** The car's positions since the previous observation, oldest first. */
   samples: RideSample[];
@@ -17,7 +17,7 @@ export interface RideObservation {
   nowMs: number;
 }
 
-export interface RideAssessment {
+interface RideAssessment {
   state: RideMonitorState;
   /** Set when both parties should be asked whether they are all right. */
   cause: RideCheckCause | null;
