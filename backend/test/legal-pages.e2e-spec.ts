@@ -29,6 +29,13 @@ it('states how long trip points are kept', async () => {
   expect(response.text).toContain('is deleted after 90 days');
 });
 
+it('serves the Ethiopic fonts that the page refers to', async () => {
+  const { text } = await server.anonymous.get('/privacy?lang=am');
+  const fontPaths = text.match(/[\w/-]+\.woff2/g);
+  expect(fontPaths).toHaveLength(2);
+  for (const fontPath of fontPaths!) await server.anonymous.get(fontPath).expect(200);
+});
+
 it('refuses an unknown language', async () => {
   const response = await server.anonymous.get('/privacy?lang=fr').expect(400);
   expect(response.body.code).toBe('invalid_input');

@@ -123,7 +123,7 @@ test('saves the strip of screenshots for the README', async ({ server, openApp }
     destination: STOPS.bole,
     scheduledFor: '2027-03-10T07:50:00Z',
   });
-  const viewport = { width: 1200, height: PHONE_VIEWPORT.height };
+  const viewport = { width: 1280, height: PHONE_VIEWPORT.height };
   const operator = await openApp(await server.signInOperator(), { context: { viewport } });
   await expect(operator.page.getByText('Selam Tadesse')).toBeVisible();
   const desk = await takeScreenshot(operator.page);

@@ -5,7 +5,7 @@ import { createFakeServer } from './fakeServer';
 import { BOLE, buildUser, PIASSA } from './fixtures';
 import { fillField, pressButton, t } from './renderApp';
 
-export const PIASSA_RESULT: PlaceSearchResult = {
+const PIASSA_RESULT: PlaceSearchResult = {
   ...PIASSA,
   name: 'Piassa',
   nameAm: 'ፒያሳ',

@@ -7,9 +7,13 @@ import { ENGLISH_TEXTS } from './legal-texts.en';
 const TEXTS = { en: ENGLISH_TEXTS, am: AMHARIC_TEXTS };
 
 const STYLESHEET = `
+  @font-face { font-family: Ethiopic; font-weight: 400;
+    unicode-range: U+1200-139F; src: url('/follow-assets/ethiopic-regular.woff2'); }
+  @font-face { font-family: Ethiopic; font-weight: 700 900;
+    unicode-range: U+1200-139F; src: url('/follow-assets/ethiopic.woff2'); }
   :root { color-scheme: dark; background: #09090B; color: #F4F4F5; }
   body { max-width: 40rem; margin: 0 auto; padding: 1rem 1.25rem 3rem;
-    font: 1rem/1.65 Inter, 'Noto Sans Ethiopic', system-ui, sans-serif; }
+    font: 1rem/1.65 Ethiopic, Inter, system-ui, sans-serif; }
   header, nav { display: flex; flex-wrap: wrap; align-items: center; gap: 0 1.5rem; }
   header { justify-content: space-between; }
   header strong { font-size: 1.5rem; font-weight: 800; }

@@ -35,7 +35,7 @@ export const ENGLISH_TEXTS: LegalTexts = {
             'A driver who is offered your ride sees your first name, rating, pickup and destination. Until she claims a pre-order, she sees only its neighbourhoods.',
             'A passenger sees her driver’s name, portrait, rating, car and plate. Cars nearby are shown at rough positions, with no names.',
             'Passenger and driver see each other’s phone number, and the car’s position, only while the trip is live.',
-            'Anyone with a link that you share sees the car, its plate and the driver’s first name until the trip ends. The link sent with an SOS follows you until the incident is closed.',
+            'Anyone with a link that you share sees your first name, the driver’s first name, the car, its plate and its position until the trip ends. The link sent with an SOS follows you until the incident is closed.',
             'Adey’s operators see accounts, licences, online drivers, trips, single ratings and incidents. Their decisions and exports are logged.',
             'The services that deliver our SMS and e-mail handle those messages. Mapbox supplies the map, so it sees your IP address and the area you look at. Crash reports, where they are turned on, go to Sentry without phone numbers, codes or positions.',
           ],

@@ -1,7 +1,7 @@
 import type { Favourite, Page, Stop } from '@adey/core';
 import { http } from './http';
 
-export interface FavouriteRequest extends Stop {
+interface FavouriteRequest extends Stop {
   label: string;
 }
 

@@ -14,13 +14,13 @@ import { persistStore, type StorePersistence } from './persistStore';
 export const STOP_KINDS = ['pickup', 'destination'] as const;
 export type StopKind = (typeof STOP_KINDS)[number];
 
-export type BookingStep =
+type BookingStep =
   | { name: 'closed' }
   | { name: 'search'; stopKind: StopKind }
   | { name: 'mapPick'; stopKind: StopKind; center: LatLng }
   | { name: 'confirm' };
 
-export interface BookingOptions {
+interface BookingOptions {
   /** Null for a ride now. */
   scheduledFor: IsoTimestamp | null;
   note: string;

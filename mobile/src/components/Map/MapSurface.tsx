@@ -56,7 +56,6 @@ export function MapSurface({
     >
       {tileUrl !== '' && (
         <UrlTile
-          testID="map-tiles"
           urlTemplate={tileUrl}
           maximumNativeZ={MAX_ZOOM}
           shouldReplaceMapContent

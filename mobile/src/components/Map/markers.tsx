@@ -17,6 +17,8 @@ interface HaloMarkerProps extends MarkerProps {
 
 interface CarMarkerProps {
   position: Position;
+  /** The car faces this point while `position` has no heading. */
+  towards?: LatLng;
   /** Adds a halo, for the driver's own car. */
   highlighted?: boolean;
 }
@@ -76,12 +78,21 @@ export function DestinationMarker({ position }: MarkerProps): ReactElement {
   );
 }
 
-export function CarMarker({ position, highlighted }: CarMarkerProps): ReactElement {
+/** Degrees clockwise from north. Near the equator, both axes have almost the same scale. */
+function getBearing(from: LatLng, to: LatLng): number {
+  return (Math.atan2(to.lng - from.lng, to.lat - from.lat) * 180) / Math.PI;
+}
+
+export function CarMarker({
+  position,
+  towards = position,
+  highlighted,
+}: CarMarkerProps): ReactElement {
   return (
     <MapMarker
       position={position}
       size={highlighted ? 60 : 36}
-      rotation={position.heading ?? 0}
+      rotation={position.heading ?? getBearing(position, towards)}
       zIndex={Z_INDEXES.car}
       testID="car-marker"
     >

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Divider } from '../Card';
@@ -25,7 +25,7 @@ export function DriverDetails({ driver }: DriverDetailsProps): ReactElement {
         <Avatar name={driver.name} photoUrl={driver.photoUrl} size={60} highlighted />
         <Column flex={1} gap="xxs">
           <AppText variant="button">{driver.name}</AppText>
-          <Row wrap style={styles.credentials}>
+          <View style={styles.credentials}>
             <RatingLabel rating={driver.rating} />
             <Row gap="xs" style={styles.shrinkable}>
               <CircleCheck size={14} color={colors.online} />
@@ -33,7 +33,7 @@ export function DriverDetails({ driver }: DriverDetailsProps): ReactElement {
                 {t('passenger.trip.documentsChecked')}
               </AppText>
             </Row>
-          </Row>
+          </View>
         </Column>
       </Row>
       <Divider />
@@ -51,7 +51,7 @@ export function DriverDetails({ driver }: DriverDetailsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  credentials: { rowGap: 0 },
+  credentials: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   car: { flexGrow: 1, flexBasis: 64 },
   shrinkable: { flexShrink: 1 },
 });

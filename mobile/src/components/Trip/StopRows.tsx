@@ -5,7 +5,7 @@ import { Divider } from '../Card';
 import { Touchable } from '../Touchable';
 import { STOP_SYMBOL_SIZE, StopSymbol } from './StopSymbol';
 
-export interface StopRowContent {
+interface StopRowContent {
   /** The accessible name of a pressable row. */
   label: string;
   content: ReactNode;

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@adey/core';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { BOLE, buildTrip, PIASSA } from '../../../test/fixtures';
 import { choosePiassa, createPassengerServer, HOME_FAVOURITE } from '../../../test/passengerSteps';
@@ -159,6 +159,19 @@ describe('options', () => {
     expect((await requestTrip(server)).withPin).toBe(true);
   });
 });
+
+if (Platform.OS === 'android') {
+  it("closes one sheet for each press of Android's Back button", async () => {
+    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await renderConfirmation();
+    await pressButton(/^Pickup/);
+
+    await pressBack();
+    expect(screen.getByText(t('passenger.booking.request'))).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.getByText(t('passenger.home.whereTo'))).toBeOnTheScreen();
+  });
+}
 
 describe('stored booking', () => {
   it('returns to the confirmation after a restart', async () => {

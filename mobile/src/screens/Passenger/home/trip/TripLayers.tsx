@@ -27,7 +27,7 @@ function MovingCar({ trip }: TripLayersProps): ReactElement {
     <>
       <MapCamera points={remainingRoute} fitKey={trip.status} />
       {trip.status !== 'arrived' && <RouteLine points={remainingRoute} />}
-      {position && <CarMarker position={position} />}
+      {position && <CarMarker position={position} towards={nextStop} />}
     </>
   );
 }
