@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, radii, sizes, spacing, type ColorName } from '../theme';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
@@ -9,6 +9,8 @@ interface ToggleProps {
   value: boolean;
   onChange: (value: boolean) => void;
   size?: keyof typeof THUMB_SIZES;
+  /** The colour of the track while `value` is true. */
+  color?: ColorName;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
@@ -21,6 +23,7 @@ export function Toggle({
   value,
   onChange,
   size = 'medium',
+  color = 'online',
   disabled,
   loading,
 }: ToggleProps): ReactElement {
@@ -35,7 +38,13 @@ export function Toggle({
       onPress={() => onChange(!value)}
       style={styles.target}
     >
-      <View style={[styles.track, { width: thumbSize * 2 + spacing.xs }, value && styles.trackOn]}>
+      <View
+        style={[
+          styles.track,
+          { width: thumbSize * 2 + spacing.xs },
+          value && { alignItems: 'flex-end', backgroundColor: colors[color] },
+        ]}
+      >
         <View style={[styles.thumb, { width: thumbSize, height: thumbSize }]}>
           {loading && <ActivityIndicator aria-hidden color={colors.textInverse} />}
         </View>
@@ -47,6 +56,5 @@ export function Toggle({
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radii.pill },
   track: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.control },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.online },
   thumb: { justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.white },
 });
