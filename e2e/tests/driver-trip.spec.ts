@@ -51,7 +51,8 @@ test('acceptance check 8: final fare', async ({ server, openApp }) => {
   await expect.poll(async () => (await driver.getTrip(id)).status).toBe('in_progress');
   await captureScreen(page, 'driver-in-progress');
 
-  // The server must receive the new position before the second jump, or it sees a long stop.
+  // Between two jumps of the clock the car sends too few fixes to show that it is moving.
+  await page.addLocatorHandler(getButton(page, t('safety.check.yes')), (button) => button.click());
   await server.advanceClock(7 * 60);
   await moveTo(destination);
   await expect
@@ -77,9 +78,13 @@ test('acceptance check 8: final fare', async ({ server, openApp }) => {
 
 test('a reload at each step of a trip returns to that step', async ({ server, openApp }) => {
   const passenger = await server.createPassenger();
-  const { page } = await openApp(await server.createDriver(), { position: NEAR_PICKUP });
+  const driver = await server.createDriver();
+  const { page } = await openApp(driver, { position: NEAR_PICKUP });
   await goOnline(page);
   await passenger.requestTrip({ note: 'Blue gate behind the pharmacy' });
+  await driver.waitForOffer();
+  // On a loaded machine, a reload can outlast the offer.
+  await server.query(`update trip_offers set expires_at = expires_at + interval '2 minutes'`);
 
   await page.reload();
   await acceptOffer(page);

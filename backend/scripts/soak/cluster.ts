@@ -21,7 +21,7 @@ export class ClusterServer {
     this.process = await startServerProcess({
       ...this.options,
       nodeArguments: [...process.execArgv, DEV_ENTRY],
-      environment: { DEMO: '0', LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent' },
+      environment: { DEMO: '0', LOG_LEVEL: 'silent' },
     });
   }
 

@@ -9,6 +9,7 @@ import { ActiveTripSheet } from './ActiveTripSheet';
 import { CancelledTripSheet } from './CancelledTripSheet';
 import { HomeMap } from './HomeMap';
 import { getNextStop } from './tripProgress';
+import { LateAcceptNotice } from './LateAcceptNotice';
 import { OfferSheet } from './OfferSheet';
 import { PresenceSheet } from './PresenceSheet';
 import { TripNoticeDialog } from './TripNoticeDialog';
@@ -29,7 +30,9 @@ export function DrivingView({ application, trip, offer }: DrivingViewProps): Rea
     () => (
       <>
         <HomeMap nextStop={route && getNextStop(route)} sheetHeight={sheetHeight} />
-        <MapTopBar right={<SafetyButton />} />
+        <MapTopBar right={<SafetyButton />}>
+          <LateAcceptNotice />
+        </MapTopBar>
       </>
     ),
     [route, sheetHeight],

@@ -1,7 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { dismissConfirmDialog } from '../../../components/ConfirmDialog';
 import { MenuButton } from '../../../components/MenuButton';
+import { SafetyButton } from '../../../components/Safety/SafetyButton';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback } from '../../../components/States';
 import { useApplication } from '../../../hooks/useApplication';
@@ -21,7 +23,9 @@ export function HomeScreen({ navigation }: DriverScreenProps<'Home'>): ReactElem
 
   // An offer or a new trip needs the driver's attention on whichever screen she is.
   useEffect(() => {
-    if (currentTripId && !navigation.isFocused()) navigation.popToTop();
+    if (!currentTripId || navigation.isFocused()) return;
+    dismissConfirmDialog();
+    navigation.popToTop();
   }, [currentTripId, navigation]);
 
   if (application || trip || offer) {
@@ -29,7 +33,11 @@ export function HomeScreen({ navigation }: DriverScreenProps<'Home'>): ReactElem
   }
   if (application === undefined) {
     return (
-      <Screen title={t('common.appName')} headerLeft={<MenuButton />}>
+      <Screen
+        title={t('common.appName')}
+        headerLeft={<MenuButton />}
+        headerRight={<SafetyButton />}
+      >
         <QueryFallback query={applicationQuery} />
       </Screen>
     );

@@ -20,6 +20,7 @@ import { RatingLabel } from '../../../components/RatingLabel';
 import { StopsCard } from '../../../components/Trip';
 import { formatKm, formatMinutes } from '../../../i18n';
 import { acceptOffer, declineOffer } from '../../../store/offerStore';
+import { ACCEPT_MUTATION_KEY } from './LateAcceptNotice';
 
 interface OfferSheetProps {
   offer: Offer;
@@ -33,7 +34,10 @@ export const OfferSheet = memo(function OfferSheet({
 }: OfferSheetProps): ReactElement {
   const { t } = useTranslation();
   const { id, pickup, destination, pickupKm, passenger } = offer;
-  const acceptance = useMutation({ mutationFn: () => acceptOffer(id) });
+  const acceptance = useMutation({
+    mutationKey: ACCEPT_MUTATION_KEY,
+    mutationFn: () => acceptOffer(id),
+  });
   const pickupDistance = t('driver.offer.distance', { km: formatKm(pickupKm) });
   const pickupMinutes = Math.max(1, Math.round(pickupKm * DRIVING_MINUTES_PER_STRAIGHT_KM));
   const tripKm = estimateRoute(pickup, destination).km;
