@@ -16,7 +16,7 @@ import { Notice } from '../Notice';
 
 interface ApprovalNoticeProps {
   application: DriverProfile;
-  onEdit: () => void;
+  onEdit?: () => void;
 }
 
 /** What keeps the driver from driving, now or within 30 days. Otherwise renders nothing. */
@@ -25,7 +25,7 @@ export function ApprovalNotice({ application, onEdit }: ApprovalNoticeProps): Re
   const { approval, licenceExpiry, rejectReason } = application;
   const daysLeft = getLicenceDaysLeft(licenceExpiry, useNow(MINUTE_MS));
   const day = useTimeFormat().formatDay(licenceExpiry, { withYear: true });
-  const editButton = (
+  const editButton = onEdit && (
     <Button
       variant="secondary"
       size="small"

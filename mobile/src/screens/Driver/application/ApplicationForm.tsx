@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/ConfirmDialog';
+import { ApprovalNotice } from '../../../components/Driver/ApprovalNotice';
 import { FormError } from '../../../components/FormField';
 import { Notice } from '../../../components/Notice';
 import { LoadingState } from '../../../components/States';
@@ -65,13 +66,7 @@ export function ApplicationForm({ application, onSubmitted }: ApplicationFormPro
   return (
     <>
       {application?.approval === 'rejected' ? (
-        <Notice
-          tone="danger"
-          title={t('driver.application.rejected.title')}
-          message={t('driver.application.rejected.message', {
-            reason: application.rejectReason ?? '',
-          })}
-        />
+        <ApprovalNotice application={application} />
       ) : (
         <AppText color="textMuted">{t('driver.application.intro')}</AppText>
       )}

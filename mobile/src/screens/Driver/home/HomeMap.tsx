@@ -41,7 +41,9 @@ function OwnCar({ nextStop }: OwnCarProps): ReactElement {
   return (
     <>
       {position && nextStop && <RouteLine points={points} />}
-      {position && <CarMarker position={position} highlighted={!nextStop} />}
+      {position && (
+        <CarMarker position={position} towards={nextStop?.stop} highlighted={!nextStop} />
+      )}
       <MapCamera points={points} fitKey={nextStop?.kind} />
     </>
   );

@@ -79,6 +79,7 @@ export function OnlineToggle({ isApproved }: OnlineToggleProps): ReactElement {
           size="large"
           label={t('driver.home.toggle')}
           value={isOnline}
+          color={status === 'notReceiving' ? 'brand' : 'online'}
           disabled={status === 'disconnected'}
           loading={presenceChange.isPending}
           onChange={(value) => presenceChange.mutate(value)}

@@ -18,7 +18,7 @@ export function getNextStop(route: Route): NextStop {
 }
 
 /** The stages of a live trip as the driver sees them: `assigned` and `arriving` are one. */
-export type TripStage = 'toPickup' | 'atPickup' | 'toDestination';
+type TripStage = 'toPickup' | 'atPickup' | 'toDestination';
 
 export function getTripStage(status: TripStatus): TripStage {
   if (status === 'in_progress') return 'toDestination';
