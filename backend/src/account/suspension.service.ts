@@ -1,25 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { and, eq, inArray, sql } from 'drizzle-orm';
 import { findFinishableTripIds, lockUser, updateUser } from '../auth/user.queries';
 import { toUserView } from '../auth/user.view';
 import { Refusal } from '../common/refusal';
 import { DatabaseService, type Transaction } from '../database/database.service';
-import { definePreparedQuery } from '../database/prepared-query';
-import type { TripRow } from '../database/schema/trips';
-import { users, type UserRow } from '../database/schema/users';
+import type { UserRow } from '../database/schema/users';
 import { PresenceService } from '../presence/presence.service';
 import { RealtimeService } from '../realtime/realtime.service';
 import { TripReleaseService } from '../trips/trip-release.service';
 import { TripTransitionService } from '../trips/trip-transition.service';
 import { requireOtherOperator } from './active-operators';
-
-const selectSuspendedParties = definePreparedQuery('select_suspended_parties', (db) => {
-  const partyIds = [sql.placeholder('passengerId'), sql.placeholder('driverId')];
-  return db
-    .select()
-    .from(users)
-    .where(and(inArray(users.id, partyIds), eq(users.status, 'suspended')));
-});
 
 /** Suspension stops everything at once, except a trip in progress, which may finish. */
 @Injectable()
@@ -33,8 +22,13 @@ export class SuspensionService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.transitions.transitionHook.addListener((tx, { before }) => {
-      if (before.status === 'in_progress') tx.afterCommit(() => this.closePartySockets(before));
+    this.transitions.transitionHook.addListener((tx, { before, after }) => {
+      if (before.status !== 'in_progress') return;
+      for (const party of [after.passenger, after.driver]) {
+        if (party?.status === 'suspended') {
+          tx.afterCommit(() => this.closeSocketsUnlessOnTrip(party));
+        }
+      }
     });
   }
 
@@ -60,13 +54,6 @@ export class SuspensionService implements OnModuleInit {
     const activeUser = await updateUser(tx, user, { status: 'active' });
     tx.afterCommit(() => this.realtime.emitToUser(userId, 'account', toUserView(activeUser)));
     return activeUser;
-  }
-
-  private async closePartySockets({ passengerId, driverId }: TripRow): Promise<void> {
-    const query = selectSuspendedParties(this.database.db);
-    for (const user of await query.execute({ passengerId, driverId })) {
-      await this.closeSocketsUnlessOnTrip(user);
-    }
   }
 
   private async closeSocketsUnlessOnTrip(user: UserRow): Promise<void> {
