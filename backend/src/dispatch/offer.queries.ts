@@ -1,8 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
 import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
 import { tripOffers, type OfferRow } from '../database/schema/offers';
+import { trips, type TripRow } from '../database/schema/trips';
 
 export type ClosedResponse = Exclude<OfferRow['response'], 'pending'>;
 
@@ -21,8 +23,13 @@ const insertOfferQuery = definePreparedQuery('insert_offer', (db) =>
     .returning(),
 );
 
-const findOwnOfferQuery = definePreparedQuery('find_own_offer', (db) =>
-  db.select().from(tripOffers).where(and(IS_REQUESTED_OFFER, IS_DRIVER_OFFER)),
+const lockOfferedTripQuery = definePreparedQuery('lock_offered_trip', (db) =>
+  db
+    .select({ offer: tripOffers, trip: trips })
+    .from(tripOffers)
+    .innerJoin(trips, eq(trips.id, tripOffers.tripId))
+    .where(and(IS_REQUESTED_OFFER, IS_DRIVER_OFFER))
+    .for('no key update', { of: trips }),
 );
 
 const findDriverOfferQuery = definePreparedQuery('find_pending_driver_offer', (db) =>
@@ -49,13 +56,15 @@ export async function insertOffer(
   return offer;
 }
 
-export async function findOwnOffer(
-  db: Executor,
+/** Throws `not_found` unless the offer was sent to this driver. */
+export async function lockOfferedTrip(
+  tx: Transaction,
   id: string,
   driverId: string,
-): Promise<OfferRow | undefined> {
-  const [offer] = await findOwnOfferQuery(db).execute({ id, driverId });
-  return offer;
+): Promise<{ offer: OfferRow; trip: TripRow }> {
+  const [row] = await lockOfferedTripQuery(tx.db).execute({ id, driverId });
+  if (!row) throw new Refusal('not_found', `Offer ${id} was not found`);
+  return row;
 }
 
 export async function findPendingDriverOffer(

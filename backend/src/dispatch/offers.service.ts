@@ -2,25 +2,18 @@ import type { Offer, Trip } from '@adey/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Refusal } from '../common/refusal';
-import { DatabaseService, type Executor } from '../database/database.service';
-import type { OfferRow } from '../database/schema/offers';
+import { DatabaseService } from '../database/database.service';
 import { lockEligibleDriver } from '../presence/driver-eligibility';
 import { PresenceService } from '../presence/presence.service';
 import { createAssignment } from '../trips/trip-change';
 import { loadTripDetails } from '../trips/trip-details';
 import { TripTransitionService } from '../trips/trip-transition.service';
 import { loadTripView } from '../trips/trip-view-loader';
-import { findTrip, lockTrip } from '../trips/trip.queries';
+import { findTrip } from '../trips/trip.queries';
 import { toTripView } from '../trips/trip.view';
 import { DispatchService } from './dispatch.service';
-import { findOwnOffer, findPendingDriverOffer } from './offer.queries';
+import { findPendingDriverOffer, lockOfferedTrip } from './offer.queries';
 import { toOfferView } from './offer.view';
-
-async function getOwnOffer(db: Executor, offerId: string, driverId: string): Promise<OfferRow> {
-  const offer = await findOwnOffer(db, offerId, driverId);
-  if (!offer) throw new Refusal('not_found', `Offer ${offerId} was not found`);
-  return offer;
-}
 
 function createOfferClosed(offerId: string): Refusal {
   return new Refusal('offer_closed', `Offer ${offerId} is no longer pending`);
@@ -48,8 +41,7 @@ export class OffersService {
   acceptOffer(driverId: string, offerId: string): Promise<Trip> {
     return this.database.runTransaction(async (tx) => {
       const car = await lockEligibleDriver(tx, driverId, this.clock.now());
-      const offer = await getOwnOffer(tx.db, offerId, driverId);
-      const trip = await lockTrip(tx, offer.tripId);
+      const { offer, trip } = await lockOfferedTrip(tx, offerId, driverId);
       if (trip.driverId === driverId) return loadTripView(tx.db, trip, driverId);
 
       const accepted =
@@ -68,8 +60,7 @@ export class OffersService {
   /** Declining an offer that has already closed without her accepting it changes nothing. */
   declineOffer(driverId: string, offerId: string): Promise<void> {
     return this.database.runTransaction(async (tx) => {
-      const offer = await getOwnOffer(tx.db, offerId, driverId);
-      const trip = await lockTrip(tx, offer.tripId);
+      const { offer, trip } = await lockOfferedTrip(tx, offerId, driverId);
       if (trip.driverId === driverId) throw createOfferClosed(offerId);
       if (await this.dispatch.closeOffer(tx, offer, 'declined')) {
         await this.presence.resetExpiredOffers(tx, driverId);

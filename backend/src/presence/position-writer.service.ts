@@ -68,10 +68,12 @@ export class PositionWriterService implements OnModuleInit {
     this.queuedPositions.set(driverId, { driverId, position, receivedAtMs, acknowledge });
   }
 
-  /** Resolves once matching can see the position. */
-  async writePosition(driverId: string, position: Position): Promise<void> {
+  /** Resolves, once matching can see the position, to whether the driver is online. */
+  async writePosition(driverId: string, position: Position): Promise<boolean> {
     this.queuedPositions.delete(driverId);
-    await this.writeBatch([{ driverId, position, receivedAtMs: this.clock.now().getTime() }]);
+    const receivedAtMs = this.clock.now().getTime();
+    const [row] = await this.writeBatch([{ driverId, position, receivedAtMs }]);
+    return row?.online ?? false;
   }
 
   private async flushQueue(): Promise<void> {
@@ -80,7 +82,7 @@ export class PositionWriterService implements OnModuleInit {
     if (positions.length > 0) await this.writeBatch(positions);
   }
 
-  private async writeBatch(positions: QueuedPosition[]): Promise<void> {
+  private async writeBatch(positions: QueuedPosition[]): Promise<{ online: boolean }[]> {
     const batch = positions.map(({ driverId, position, receivedAtMs }) => ({
       id: driverId,
       lat: position.lat,
@@ -100,5 +102,6 @@ export class PositionWriterService implements OnModuleInit {
 
     const busyPositions = positions.filter(({ driverId }) => rowsByDriver.get(driverId)?.busy);
     if (busyPositions.length > 0) await this.busyPositionsHook.callListeners(busyPositions);
+    return rows;
   }
 }

@@ -23,18 +23,25 @@ import { parsePosition } from './parse-position';
 import { PositionWriterService } from './position-writer.service';
 import { getFreshSince } from './presence.sql';
 
-const IS_DRIVER_ROW = eq(driverPresence.driverId, sql.placeholder('driverId'));
-
 const findPresenceQuery = definePreparedQuery('find_presence', (db) =>
-  db.select().from(driverPresence).where(IS_DRIVER_ROW),
+  db
+    .select()
+    .from(driverPresence)
+    .where(eq(driverPresence.driverId, sql.placeholder('driverId'))),
 );
 
-const setBusyQuery = definePreparedQuery('set_driver_busy', (db) =>
-  db
-    .update(driverPresence)
-    .set({ ...createPlaceholders(['busy']), consecutiveExpiredOffers: 0 })
-    .where(IS_DRIVER_ROW),
-);
+const upsertPresenceQuery = definePreparedQuery('upsert_presence', (db) => {
+  const driverId = sql.placeholder('driverId');
+  const values = {
+    ...createPlaceholders(['online', 'lat', 'lng', 'gridCell', 'updatedAt']),
+    offlineReason: null,
+  };
+  const busy = sql`exists (select from ${trips} where ${trips.driverId} = ${driverId} and ${IS_LIVE_WITH_DRIVER})`;
+  return db
+    .insert(driverPresence)
+    .values({ driverId, busy, ...values })
+    .onConflictDoUpdate({ target: driverPresence.driverId, set: values });
+});
 
 export function toPresenceView(presence: PresenceRow | undefined): DriverPresence {
   return {
@@ -64,12 +71,10 @@ export class PresenceService {
 
   async updatePresence(driverId: string, request: PresenceRequest): Promise<void> {
     const position = parsePosition(request);
-    if (!request.heartbeat) {
-      await (request.online
-        ? this.goOnline(driverId, position)
-        : this.goOffline(driverId, position));
-    }
-    if (position) await this.positionWriter.writePosition(driverId, position);
+    const wasOnline = position && (await this.positionWriter.writePosition(driverId, position));
+    if (request.heartbeat) return;
+    if (!request.online) await this.goOffline(driverId, position);
+    else if (!wasOnline) await this.goOnline(driverId, position);
   }
 
   /** `reason` is given when the server, and not the driver, sets her offline. */
@@ -86,10 +91,6 @@ export class PresenceService {
     if (!presence) return;
     tx.afterCommit(() => this.realtime.emitToUser(driverId, 'presence', toPresenceView(presence)));
     await this.offlineHook.callListeners(tx, driverId);
-  }
-
-  async setBusy(tx: Transaction, driverId: string, busy: boolean): Promise<void> {
-    await setBusyQuery(tx.db).execute({ driverId, busy });
   }
 
   async resetExpiredOffers(tx: Transaction, driverId: string): Promise<void> {
@@ -146,18 +147,13 @@ export class PresenceService {
     { lat, lng }: LatLng,
     online: boolean,
   ): Promise<void> {
-    const values = {
+    await upsertPresenceQuery(tx.db).execute({
+      driverId,
       online,
       lat,
       lng,
       gridCell: getGridCell({ lat, lng }),
       updatedAt: this.clock.now(),
-      offlineReason: null,
-    };
-    const busy = sql`exists (select from ${trips} where ${trips.driverId} = ${driverId} and ${IS_LIVE_WITH_DRIVER})`;
-    await tx.db
-      .insert(driverPresence)
-      .values({ driverId, busy, ...values })
-      .onConflictDoUpdate({ target: driverPresence.driverId, set: values });
+    });
   }
 }

@@ -22,9 +22,9 @@ import { assertInsideServiceArea } from '../places/service-area';
 import { generatePin } from './boarding-pin.service';
 import { assertWithinBookingLimits } from './booking-limits';
 import type { TripDetails } from './trip-details';
-import { recordTransition } from './trip-history';
 import { TripPublisherService } from './trip-publisher.service';
 import { loadTripView } from './trip-view-loader';
+import { recordBooking } from './trip-writes';
 import { getOwnTrip, lockUserStatus } from './trip.queries';
 import { toTripView } from './trip.view';
 import type { CreateTripDto } from './trips.dto';
@@ -100,8 +100,8 @@ export class TripBookingService {
 
       assertWithinPreOrderWindow(trip);
       if (booker.role === 'passenger') await assertWithinBookingLimits(tx, trip);
-      await recordTransition(tx, trip, { actor: booker.role, actorId: booker.id });
-      const details = await this.publisher.publishTrip(tx, trip);
+      const details = await recordBooking(tx, trip, { actor: booker.role, actorId: booker.id });
+      this.publisher.publishDetails(tx, details);
       await this.bookingHook.callListeners(tx, details);
       return toTripView(details, booker.id);
     });

@@ -17,15 +17,15 @@ const listPartiesQuery = definePreparedQuery('list_trip_parties', (db) =>
     .where(sql`${users.id} = any(${sql.placeholder('ids')})`),
 );
 
-// PostgreSQL plans an array parameter anew on each call, and this runs on every transition.
+/** Takes the placeholders `passengerId` and `driverId`. */
+export const IS_TRIP_PARTY = sql`${users.id} in (${sql.placeholder('passengerId')}, ${sql.placeholder('driverId')})`;
+
+// Separate from the list query, because PostgreSQL plans an array parameter anew on each call.
 const findTwoPartiesQuery = definePreparedQuery('find_two_trip_parties', (db) =>
-  db
-    .select()
-    .from(users)
-    .where(sql`${users.id} in (${sql.placeholder('passengerId')}, ${sql.placeholder('driverId')})`),
+  db.select().from(users).where(IS_TRIP_PARTY),
 );
 
-function indexById(parties: UserRow[]): Map<string, UserRow> {
+export function indexParties(parties: UserRow[]): Map<string, UserRow> {
   return new Map(parties.map((user) => [user.id, user]));
 }
 
@@ -36,7 +36,7 @@ export async function loadTripParties(
   const ids = tripRows.flatMap(({ passengerId, driverId }) =>
     driverId ? [passengerId, driverId] : [passengerId],
   );
-  return indexById(await listPartiesQuery(db).execute({ ids }));
+  return indexParties(await listPartiesQuery(db).execute({ ids }));
 }
 
 export function attachParties(trip: TripRow, partiesById: Map<string, UserRow>): TripDetails {
@@ -47,5 +47,5 @@ export function attachParties(trip: TripRow, partiesById: Map<string, UserRow>):
 }
 
 export async function loadTripDetails(db: Executor, trip: TripRow): Promise<TripDetails> {
-  return attachParties(trip, indexById(await findTwoPartiesQuery(db).execute(trip)));
+  return attachParties(trip, indexParties(await findTwoPartiesQuery(db).execute(trip)));
 }

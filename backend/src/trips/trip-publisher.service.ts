@@ -10,14 +10,19 @@ import { toReleasedTripView, toTripView } from './trip.view';
 export class TripPublisherService {
   constructor(private readonly realtime: RealtimeService) {}
 
-  /** Sends each party her view of the trip after the commit. The caller has raised `version`. */
+  /** For a change other than a transition. The caller has raised `version`. */
   async publishTrip(tx: Transaction, trip: TripRow): Promise<TripDetails> {
     const details = await loadTripDetails(tx.db, trip);
-    tx.afterCommit(() => {
-      this.sendTrip(trip.passengerId, toTripView(details, trip.passengerId));
-      if (trip.driverId) this.sendTrip(trip.driverId, toTripView(details, trip.driverId));
-    });
+    this.publishDetails(tx, details);
     return details;
+  }
+
+  /** Sends each party her view of the trip after the commit. */
+  publishDetails(tx: Transaction, trip: TripDetails): void {
+    tx.afterCommit(() => {
+      this.sendTrip(trip.passengerId, toTripView(trip, trip.passengerId));
+      if (trip.driverId) this.sendTrip(trip.driverId, toTripView(trip, trip.driverId));
+    });
   }
 
   publishRelease(tx: Transaction, trip: TripRow, formerDriverId: string): void {

@@ -4,12 +4,11 @@ import { Refusal } from '../common/refusal';
 import { DatabaseService, type Transaction } from '../database/database.service';
 import type { TripRow } from '../database/schema/trips';
 import type { TripDetails } from './trip-details';
-import { findDriverRelease } from './trip-history';
 import { TripProgressService } from './trip-progress.service';
 import { loadTripView } from './trip-view-loader';
 import { TripReleaseService } from './trip-release.service';
 import { TripTransitionService } from './trip-transition.service';
-import { createTripNotFound, isTripParty, lockTrip } from './trip.queries';
+import { createTripNotFound, findDriverRelease, isTripParty, lockTrip } from './trip.queries';
 import { toReleasedTripView, toTripView } from './trip.view';
 import type { StatusChangeDto } from './trips.dto';
 

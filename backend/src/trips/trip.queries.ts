@@ -1,9 +1,14 @@
-import { isTripLive, type UserStatus } from '@adey/core';
+import { isTripLive, type ReleasedTrip, type UserStatus } from '@adey/core';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
-import { IS_LIVE_WITH_DRIVER, trips, type TripRow } from '../database/schema/trips';
+import {
+  IS_LIVE_WITH_DRIVER,
+  trips,
+  tripTransitions,
+  type TripRow,
+} from '../database/schema/trips';
 import { users } from '../database/schema/users';
 
 const IS_REQUESTED_TRIP = eq(trips.id, sql.placeholder('id'));
@@ -89,4 +94,23 @@ export function lockOpenTrips(tx: Transaction, userId: string): Promise<TripRow[
 export async function listLiveTrips(db: Executor, userId: string): Promise<TripRow[]> {
   const openTrips = await db.select().from(trips).where(buildOpenTripsFilter(userId));
   return openTrips.filter(isTripLive);
+}
+
+/** Returns the trip as it was when this driver gave it up, or undefined if she did not. */
+export async function findDriverRelease(
+  db: Executor,
+  tripId: string,
+  driverId: string,
+): Promise<ReleasedTrip | undefined> {
+  const transitions = await db
+    .select()
+    .from(tripTransitions)
+    .where(eq(tripTransitions.tripId, tripId));
+  const release = transitions.find(
+    ({ actor, actorId, status }) =>
+      actor === 'driver' &&
+      actorId === driverId &&
+      (status === 'searching' || status === 'scheduled'),
+  );
+  return release && { id: tripId, status: release.status, version: release.version };
 }
