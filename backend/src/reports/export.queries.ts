@@ -1,5 +1,16 @@
 import { ADDIS_TIME_ZONE, getAddisDay, listDays, type DayRange, type IsoDay } from '@adey/core';
-import { count, desc, eq, max, min, sql, sum, type Column, type SQL } from 'drizzle-orm';
+import {
+  count,
+  desc,
+  eq,
+  max,
+  min,
+  sql,
+  sum,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.service';
 import { trips } from '../database/schema/trips';
@@ -9,7 +20,8 @@ import { buildBookedTripsFilter, buildCompletedTripsFilter } from './day-range.s
 export interface ExportTable {
   /** The keys of each row, in order. They are also the titles of the columns. */
   columns: string[];
-  readBatches(db: Executor, range: DayRange): AsyncIterable<object[]>;
+  /** Their rows, in order, make up the file. */
+  buildQueries(db: Executor, range: DayRange): Promise<SQLWrapper[]>;
 }
 
 const passengers = alias(users, 'passengers');
@@ -18,6 +30,13 @@ const drivers = alias(users, 'drivers');
 /** Addis Ababa time, in a form that spreadsheets read as a date. */
 function buildLocalTime(time: Column): SQL {
   return sql`to_char(${time} at time zone ${ADDIS_TIME_ZONE}, 'YYYY-MM-DD HH24:MI:SS')`;
+}
+
+/** Gives each result column the name of its key. */
+function aliasFields(fields: Record<string, SQLWrapper>): Record<string, SQL.Aliased> {
+  return Object.fromEntries(
+    Object.entries(fields).map(([key, field]) => [key, sql`${field}`.as(key)]),
+  );
 }
 
 const TRIP_FIELDS = {
@@ -53,16 +72,17 @@ async function listDaysWithinHistory(db: Executor, range: DayRange): Promise<Iso
 export const TRIPS_TABLE: ExportTable = {
   columns: Object.keys(TRIP_FIELDS),
   // One day at a time, so that memory does not grow with the range.
-  async *readBatches(db, range) {
-    for (const day of await listDaysWithinHistory(db, range)) {
-      yield await db
-        .select(TRIP_FIELDS)
+  async buildQueries(db, range) {
+    const days = await listDaysWithinHistory(db, range);
+    return days.map((day) =>
+      db
+        .select(aliasFields(TRIP_FIELDS))
         .from(trips)
         .innerJoin(passengers, eq(passengers.id, trips.passengerId))
         .leftJoin(drivers, eq(drivers.id, trips.driverId))
         .where(buildBookedTripsFilter({ from: day, to: day }))
-        .orderBy(trips.createdAt, trips.id);
-    }
+        .orderBy(trips.createdAt, trips.id),
+    );
   },
 };
 
@@ -79,14 +99,15 @@ const DRIVER_TOTAL_FIELDS = {
 
 export const DRIVER_TOTALS_TABLE: ExportTable = {
   columns: Object.keys(DRIVER_TOTAL_FIELDS),
-  async *readBatches(db, range) {
-    yield await db
-      .select(DRIVER_TOTAL_FIELDS)
+  async buildQueries(db, range) {
+    const query = db
+      .select(aliasFields(DRIVER_TOTAL_FIELDS))
       .from(trips)
       .innerJoin(drivers, eq(drivers.id, trips.driverId))
       .leftJoin(driverProfiles, eq(driverProfiles.userId, drivers.id))
       .where(buildCompletedTripsFilter(range))
       .groupBy(drivers.id, driverProfiles.userId)
       .orderBy(desc(DRIVER_TOTAL_FIELDS.fares), drivers.id);
+    return [query];
   },
 };

@@ -36,7 +36,10 @@ export class ExportService {
   private async *generateCsv(table: ExportTable, range: DayRange): AsyncIterable<string> {
     // Without the byte-order mark, Excel does not read the file as UTF-8 and garbles Amharic.
     yield stringify([table.columns], { ...CSV_OPTIONS, bom: true });
-    for await (const rows of table.readBatches(this.database.db, range)) {
+    const { db } = this.database;
+    for (const query of await table.buildQueries(db, range)) {
+      // `execute` skips Drizzle's mapping of every cell, which would take most of the export's time.
+      const { rows } = await db.execute(query);
       yield stringify(rows, { ...CSV_OPTIONS, columns: table.columns });
     }
   }
