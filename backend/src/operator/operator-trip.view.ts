@@ -24,21 +24,23 @@ function toOperatorTripView(trip: TripDetails, offerCount: number): OperatorTrip
   };
 }
 
+async function countOffersByTripId(db: Executor, rows: TripRow[]): Promise<Map<string, number>> {
+  const searchingIds = rows.filter((row) => row.status === 'searching').map((row) => row.id);
+  if (searchingIds.length === 0) return new Map();
+  const counts = await db
+    .select({ tripId: tripOffers.tripId, count: count() })
+    .from(tripOffers)
+    .where(inArray(tripOffers.tripId, searchingIds))
+    .groupBy(tripOffers.tripId);
+  return new Map(counts.map((row) => [row.tripId, row.count]));
+}
+
 /** Loads what the views of `rows` need, and returns the view function for those rows. */
 export async function loadOperatorTripViewer(
   db: Executor,
   rows: TripRow[],
 ): Promise<(row: TripRow) => OperatorTrip> {
-  const searchingIds = rows.filter((row) => row.status === 'searching').map((row) => row.id);
-  const [partiesById, offerCounts] = await Promise.all([
-    loadTripParties(db, rows),
-    db
-      .select({ tripId: tripOffers.tripId, count: count() })
-      .from(tripOffers)
-      .where(inArray(tripOffers.tripId, searchingIds))
-      .groupBy(tripOffers.tripId),
-  ]);
-  const offerCountsByTripId = new Map(offerCounts.map((row) => [row.tripId, row.count]));
-  return (row) =>
-    toOperatorTripView(attachParties(row, partiesById), offerCountsByTripId.get(row.id) ?? 0);
+  const partiesById = await loadTripParties(db, rows);
+  const offerCounts = await countOffersByTripId(db, rows);
+  return (row) => toOperatorTripView(attachParties(row, partiesById), offerCounts.get(row.id) ?? 0);
 }

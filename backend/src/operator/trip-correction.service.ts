@@ -4,6 +4,7 @@ import {
   getAvailableCorrections,
   MINUTE_MS,
   type AuditAction,
+  type OperatorTrip,
   type TripCorrection,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
@@ -27,10 +28,10 @@ import {
   CORRECTION_TEXTS,
   type AnnouncedCorrection,
 } from './correction-texts';
-import { getOpenReviewFlag } from './operator-trip.view';
+import { getOpenReviewFlag, loadOperatorTripViewer } from './operator-trip.view';
 import type { TripCorrectionDto } from './operator.dto';
 
-export interface CorrectionCommand extends TripCorrectionDto {
+interface CorrectionCommand extends TripCorrectionDto {
   correction: TripCorrection;
   tripId: string;
   operatorId: string;
@@ -76,12 +77,13 @@ export class TripCorrectionService {
     private readonly outbox: OutboxService,
   ) {}
 
-  correctTrip(command: CorrectionCommand): Promise<void> {
+  correctTrip(command: CorrectionCommand): Promise<OperatorTrip> {
     const { correction, tripId, operatorId, reason } = command;
     return this.database.runTransaction(async (tx) => {
       const before = await lockTrip(tx, tripId);
       assertCanCorrect(before, command);
-      const { finalFare } = await this.applyCorrection(tx, before, command);
+      const after = await this.applyCorrection(tx, before, command);
+      const { finalFare } = after;
       const fare = { before: before.finalFare ?? 0, after: finalFare ?? 0 };
       await this.audit.recordEntry(tx, {
         operatorId,
@@ -90,8 +92,11 @@ export class TripCorrectionService {
         action: AUDIT_ACTIONS[correction],
         details: correction === 'fare' ? { fare } : {},
       });
-      if (correction !== 'review')
-        await this.notifyParties(tx, { ...before, finalFare }, correction);
+      // `before` still has the driver whom a return to search removes.
+      const announcedTrip = { ...before, finalFare };
+      if (correction !== 'review') await this.notifyParties(tx, announcedTrip, correction);
+      const toView = await loadOperatorTripViewer(tx.db, [after]);
+      return toView(after);
     });
   }
 

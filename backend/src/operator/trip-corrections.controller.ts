@@ -1,19 +1,15 @@
-import type { OperatorTripDetail } from '@adey/core';
+import type { OperatorTrip } from '@adey/core';
 import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { Access, CurrentUser } from '../auth/access';
 import { UuidParam } from '../common/uuid-param';
 import type { UserRow } from '../database/schema/users';
 import { FareCorrectionDto, TripCorrectionDto } from './operator.dto';
-import { TripCorrectionService, type CorrectionCommand } from './trip-correction.service';
-import { TripDetailService } from './trip-detail.service';
+import { TripCorrectionService } from './trip-correction.service';
 
 @Controller('operator/trips/:id')
 @Access('operator')
 export class TripCorrectionsController {
-  constructor(
-    private readonly corrections: TripCorrectionService,
-    private readonly detail: TripDetailService,
-  ) {}
+  constructor(private readonly corrections: TripCorrectionService) {}
 
   @Post('cancel')
   @HttpCode(HttpStatus.OK)
@@ -21,8 +17,13 @@ export class TripCorrectionsController {
     @CurrentUser() operator: UserRow,
     @UuidParam('id') tripId: string,
     @Body() body: TripCorrectionDto,
-  ): Promise<OperatorTripDetail> {
-    return this.correctTrip({ ...body, correction: 'cancel', tripId, operatorId: operator.id });
+  ): Promise<OperatorTrip> {
+    return this.corrections.correctTrip({
+      ...body,
+      correction: 'cancel',
+      tripId,
+      operatorId: operator.id,
+    });
   }
 
   @Post('return-to-search')
@@ -31,8 +32,8 @@ export class TripCorrectionsController {
     @CurrentUser() operator: UserRow,
     @UuidParam('id') tripId: string,
     @Body() body: TripCorrectionDto,
-  ): Promise<OperatorTripDetail> {
-    return this.correctTrip({
+  ): Promise<OperatorTrip> {
+    return this.corrections.correctTrip({
       ...body,
       correction: 'return-to-search',
       tripId,
@@ -46,8 +47,13 @@ export class TripCorrectionsController {
     @CurrentUser() operator: UserRow,
     @UuidParam('id') tripId: string,
     @Body() body: TripCorrectionDto,
-  ): Promise<OperatorTripDetail> {
-    return this.correctTrip({ ...body, correction: 'end', tripId, operatorId: operator.id });
+  ): Promise<OperatorTrip> {
+    return this.corrections.correctTrip({
+      ...body,
+      correction: 'end',
+      tripId,
+      operatorId: operator.id,
+    });
   }
 
   @Post('fare')
@@ -56,8 +62,13 @@ export class TripCorrectionsController {
     @CurrentUser() operator: UserRow,
     @UuidParam('id') tripId: string,
     @Body() body: FareCorrectionDto,
-  ): Promise<OperatorTripDetail> {
-    return this.correctTrip({ ...body, correction: 'fare', tripId, operatorId: operator.id });
+  ): Promise<OperatorTrip> {
+    return this.corrections.correctTrip({
+      ...body,
+      correction: 'fare',
+      tripId,
+      operatorId: operator.id,
+    });
   }
 
   @Post('review')
@@ -66,12 +77,12 @@ export class TripCorrectionsController {
     @CurrentUser() operator: UserRow,
     @UuidParam('id') tripId: string,
     @Body() body: TripCorrectionDto,
-  ): Promise<OperatorTripDetail> {
-    return this.correctTrip({ ...body, correction: 'review', tripId, operatorId: operator.id });
-  }
-
-  private async correctTrip(command: CorrectionCommand): Promise<OperatorTripDetail> {
-    await this.corrections.correctTrip(command);
-    return this.detail.getTripDetail(command.tripId);
+  ): Promise<OperatorTrip> {
+    return this.corrections.correctTrip({
+      ...body,
+      correction: 'review',
+      tripId,
+      operatorId: operator.id,
+    });
   }
 }

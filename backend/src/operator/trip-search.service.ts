@@ -11,10 +11,9 @@ import {
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, inArray, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import { Keyset, PAGE_QUERY_LIMIT, toPage, type Cursor } from '../common/pagination';
+import { Keyset, PAGE_QUERY_LIMIT, toPage } from '../common/pagination';
 import { DatabaseService } from '../database/database.service';
 import { trips } from '../database/schema/trips';
-import { users } from '../database/schema/users';
 import { loadOperatorTripViewer } from './operator-trip.view';
 import type { OpenTripQueryDto, PastTripQueryDto } from './operator.dto';
 import {

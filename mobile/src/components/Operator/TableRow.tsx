@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useIsWideScreen } from '../../hooks/useIsWideScreen';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { cardSurface, colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -13,8 +12,15 @@ interface TableRowProps<Item> extends TableLayout<Item> {
   isLast: boolean;
 }
 
+/** Below this window width, the sidebar leaves too little room for seven columns. */
+const TABLE_MIN_WINDOW_WIDTH = 1100;
+
+function useIsTableLayout(): boolean {
+  return useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
+}
+
 export function TableHeader<Item>({ columns }: TableLayout<Item>): ReactElement | null {
-  if (!useIsWideScreen()) return null;
+  if (!useIsTableLayout()) return null;
 
   return (
     <View style={[styles.row, styles.header]}>
@@ -27,7 +33,7 @@ export function TableHeader<Item>({ columns }: TableLayout<Item>): ReactElement 
   );
 }
 
-/** A table row on a wide screen, and a card on a phone. */
+/** A table row on a wide screen, and a card on a narrower one. */
 export function TableRow<Item>({
   item,
   isLast,
@@ -35,10 +41,10 @@ export function TableRow<Item>({
   renderCard = (cardItem) => renderDefaultCard(columns, cardItem),
   onRowPress,
 }: TableRowProps<Item>): ReactElement {
-  const isWideScreen = useIsWideScreen();
+  const isTableLayout = useIsTableLayout();
   const [isHovered, setIsHovered] = useState(false);
-  const style = isWideScreen ? [styles.row, isLast && styles.lastRow] : styles.card;
-  const content = isWideScreen ? renderCells(columns, item) : renderCard(item);
+  const style = isTableLayout ? [styles.row, isLast && styles.lastRow] : styles.card;
+  const content = isTableLayout ? renderCells(columns, item) : renderCard(item);
 
   if (!onRowPress) {
     return (

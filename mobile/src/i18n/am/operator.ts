@@ -78,7 +78,7 @@ export const operator: typeof english.operator = {
     title: 'ጉዞ',
     people: 'ሰዎች',
     rider: 'ተጓዥ',
-    bookedBy: 'አዛዥ',
+    bookedBy: 'ጉዞውን ያዘዙት',
     note: 'ለሹፌሯ ማስታወሻ',
     lateCancel: 'ዘግይቶ የተሰረዘ',
     timeline: 'የጉዞው ሂደት',

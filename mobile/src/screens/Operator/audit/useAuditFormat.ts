@@ -23,6 +23,7 @@ export function useAuditFormat(): AuditFormat {
     placeName,
   }: AuditDetails): string | undefined {
     if (fare) return `${formatBirr(fare.before)} → ${formatBirr(fare.after)}`;
+    if (days && days.from === days.to) return formatDay(days.to, { withYear: true });
     if (days) return `${formatDay(days.from)} – ${formatDay(days.to, { withYear: true })}`;
     if (importCounts) return t('operator.audit.importCounts', importCounts);
     if (!rates) return placeName;

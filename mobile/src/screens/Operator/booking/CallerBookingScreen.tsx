@@ -10,8 +10,10 @@ import { createTextRules, NAME_RULES, PHONE_RULES } from '../../../components/fi
 import { FormError, FormField } from '../../../components/FormField';
 import { Columns } from '../../../components/Operator/Columns';
 import { OperatorPage } from '../../../components/Operator/OperatorPage';
+import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { bookCallerTrip, useCallerHistory } from '../../../hooks/useOperatorTrips';
 import { setFormErrors } from '../../../i18n';
+import { useIsOffline } from '../../../store/connectionStore';
 import type { OperatorScreenProps } from '../routes';
 import { BookingPreview } from './BookingPreview';
 import { EMPTY_BOOKING } from './bookingValues';
@@ -34,6 +36,9 @@ export function CallerBookingScreen({
   const { data: history } = useCallerHistory(normalizePhone(phone));
   const recentStops = history?.stops ?? [];
   const knownName = history?.name ?? '';
+  const isOffline = useIsOffline();
+  const { isDirty, isSubmitting } = form.formState;
+  useConfirmDiscard(isDirty && !isSubmitting);
 
   useEffect(() => {
     if (!form.getFieldState('rider.name').isDirty)
@@ -125,7 +130,8 @@ export function CallerBookingScreen({
           <FormError control={form.control} />
           <Button
             label={t('operator.booking.submit')}
-            loading={form.formState.isSubmitting}
+            disabled={isOffline}
+            loading={isSubmitting}
             onPress={submitForm}
           />
         </BookingPreview>

@@ -1,10 +1,10 @@
-import type { FleetPosition } from '@adey/core';
+import { CITY_CENTRE, type FleetPosition } from '@adey/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Flex';
-import { AlertMarker, DotLayer, MapCard, type MapDot } from '../../../components/Map';
+import { AlertMarker, DotLayer, MapCamera, MapCard, type MapDot } from '../../../components/Map';
 import { useOpenIncidents } from '../../../hooks/useIncidents';
 import { useFleet } from '../../../hooks/useOperatorTrips';
 import { formatInteger } from '../../../i18n';
@@ -27,7 +27,9 @@ function toDots(positions: FleetPosition[], color: string, radius?: number): Map
 export function FleetMap(): ReactElement {
   const { t } = useTranslation();
   const { data: fleet } = useFleet();
-  const incidents = useOpenIncidents();
+  const alertPositions = useOpenIncidents().flatMap(({ urgent, position }) =>
+    urgent && position ? [position] : [],
+  );
   const carCount = fleet ? fleet.freeCount + fleet.busyCount : 0;
   const dots = useMemo(() => {
     if (!fleet) return [];
@@ -42,10 +44,10 @@ export function FleetMap(): ReactElement {
     <View>
       <MapCard large>
         <DotLayer dots={dots} />
-        {incidents.map(
-          ({ id, urgent, position }) =>
-            urgent && position && <AlertMarker key={id} position={position} />,
-        )}
+        {alertPositions.map((position, index) => (
+          <AlertMarker key={index} position={position} />
+        ))}
+        {alertPositions.length > 0 && <MapCamera points={[CITY_CENTRE, ...alertPositions]} />}
       </MapCard>
       <Row wrap gap="xs" style={styles.legend}>
         <Badge tone="success" label={t('operator.live.free')} />
