@@ -231,18 +231,27 @@ describe('CSV exports', () => {
     expect(await readRows('trips', { from, to })).toHaveLength(expectedCount);
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps %s from running as a formula', async (text) => {
-    await insertTrip({
-      status: 'no_driver',
-      createdAt: parseTime('23:59'),
-      riderName: text,
-      pickup: { ...PIASSA, address: text },
-    });
-    expect((await readRows('trips')).at(-1)).toMatchObject({
-      rider: `'${text}`,
-      pickup: `'${text}`,
-    });
-  });
+  it.each(['=SUM("1",2)', '+1', '-1', '@A1', '＝1'])(
+    'keeps %s as text in every typed cell',
+    async (text) => {
+      const passenger = await server.createPassenger({ name: text });
+      const driver = await server.createDriver({ name: text }, { plate: text });
+      const stop = { ...PIASSA, address: text };
+      await insertCompletedTrip(driver, 1, new Array(3).fill(parseTime('23:59')), {
+        passengerId: passenger.id,
+        riderName: text,
+        car: { ...CAR, plate: text },
+        pickup: stop,
+        destination: stop,
+      });
+
+      const cell = `'${text}`;
+      const driverCells = { driver: cell, plate: cell };
+      const tripCells = { passenger: cell, rider: cell, pickup: cell, destination: cell };
+      expect((await readRows('trips')).at(-1)).toMatchObject({ ...driverCells, ...tripCells });
+      expect((await readRows('driver-totals')).at(-1)).toMatchObject(driverCells);
+    },
+  );
 
   it('totals the trips that each driver completed, highest fares first', async () => {
     expect(await readRows('driver-totals')).toMatchObject([

@@ -1,58 +1,42 @@
 import { ADDIS_TIME_ZONE, getAddisDay, listDays, type DayRange, type IsoDay } from '@adey/core';
-import {
-  count,
-  desc,
-  eq,
-  max,
-  min,
-  sql,
-  sum,
-  type Column,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { count, desc, eq, max, min, sql, sum, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database.service';
 import { trips } from '../database/schema/trips';
 import { driverProfiles, users } from '../database/schema/users';
+import { buildCsvLine, buildTextCell } from './csv.sql';
 import { buildBookedTripsFilter, buildCompletedTripsFilter } from './day-range.sql';
 
+const PARALLEL_DAY_QUERIES = 3;
+
 export interface ExportTable {
-  /** The keys of each row, in order. They are also the titles of the columns. */
-  columns: string[];
-  /** Their rows, in order, make up the file. */
-  buildQueries(db: Executor, range: DayRange): Promise<SQLWrapper[]>;
+  titles: string[];
+  readBatches(db: Executor, range: DayRange): AsyncIterable<{ line: string }[]>;
 }
 
-const passengers = alias(users, 'passengers');
-const drivers = alias(users, 'drivers');
-
-/** Addis Ababa time, in a form that spreadsheets read as a date. */
-function buildLocalTime(time: Column): SQL {
-  return sql`to_char(${time} at time zone ${ADDIS_TIME_ZONE}, 'YYYY-MM-DD HH24:MI:SS')`;
+/** Addis Ababa time as `2027-03-01 09:30:00`, which spreadsheets read as a date. */
+function buildTimeCell(time: Column): SQL {
+  return sql`date_trunc('second', ${time} at time zone ${ADDIS_TIME_ZONE})`;
 }
 
-/** Gives each result column the name of its key. */
-function aliasFields(fields: Record<string, SQLWrapper>): Record<string, SQL.Aliased> {
-  return Object.fromEntries(
-    Object.entries(fields).map(([key, field]) => [key, sql`${field}`.as(key)]),
-  );
+/** A subquery, because for a join PostgreSQL scans all users once for every day. */
+function buildNameCell(userId: Column): SQL {
+  return sql`(select ${buildTextCell(users.name)} from ${users} where ${users.id} = ${userId})`;
 }
 
-const TRIP_FIELDS = {
+const TRIP_CELLS = {
   trip_id: trips.id,
-  booked_at: buildLocalTime(trips.createdAt),
-  scheduled_for: buildLocalTime(trips.scheduledFor),
+  booked_at: buildTimeCell(trips.createdAt),
+  scheduled_for: buildTimeCell(trips.scheduledFor),
   status: trips.status,
   cancelled_by: trips.cancelledBy,
-  passenger: passengers.name,
-  rider: trips.riderName,
-  driver: drivers.name,
-  plate: sql`${trips.car} ->> 'plate'`,
-  pickup: sql`${trips.pickup} ->> 'address'`,
-  destination: sql`${trips.destination} ->> 'address'`,
-  arrived_at: buildLocalTime(trips.arrivedAt),
-  ended_at: buildLocalTime(trips.endedAt),
+  passenger: buildNameCell(trips.passengerId),
+  rider: buildTextCell(trips.riderName),
+  driver: buildNameCell(trips.driverId),
+  plate: buildTextCell(sql`(${trips.car} ->> 'plate')`),
+  pickup: buildTextCell(sql`(${trips.pickup} ->> 'address')`),
+  destination: buildTextCell(sql`(${trips.destination} ->> 'address')`),
+  arrived_at: buildTimeCell(trips.arrivedAt),
+  ended_at: buildTimeCell(trips.endedAt),
   km: trips.actualKm,
   minutes: trips.actualMin,
   estimated_fare: trips.estFare,
@@ -69,45 +53,47 @@ async function listDaysWithinHistory(db: Executor, range: DayRange): Promise<Iso
   return listDays({ from: getAddisDay(times.first), to: getAddisDay(times.last) });
 }
 
+function selectTripLines(db: Executor, day: IsoDay): Promise<{ line: string }[]> {
+  return db
+    .select({ line: buildCsvLine(TRIP_CELLS) })
+    .from(trips)
+    .where(buildBookedTripsFilter({ from: day, to: day }))
+    .orderBy(trips.createdAt, trips.id);
+}
+
 export const TRIPS_TABLE: ExportTable = {
-  columns: Object.keys(TRIP_FIELDS),
-  // One day at a time, so that memory does not grow with the range.
-  async buildQueries(db, range) {
+  titles: Object.keys(TRIP_CELLS),
+  // A few days at a time, so that memory does not grow with the range.
+  async *readBatches(db, range) {
     const days = await listDaysWithinHistory(db, range);
-    return days.map((day) =>
-      db
-        .select(aliasFields(TRIP_FIELDS))
-        .from(trips)
-        .innerJoin(passengers, eq(passengers.id, trips.passengerId))
-        .leftJoin(drivers, eq(drivers.id, trips.driverId))
-        .where(buildBookedTripsFilter({ from: day, to: day }))
-        .orderBy(trips.createdAt, trips.id),
-    );
+    for (let start = 0; start < days.length; start += PARALLEL_DAY_QUERIES) {
+      const nextDays = days.slice(start, start + PARALLEL_DAY_QUERIES);
+      yield* await Promise.all(nextDays.map((day) => selectTripLines(db, day)));
+    }
   },
 };
 
-const DRIVER_TOTAL_FIELDS = {
-  driver_id: drivers.id,
-  driver: drivers.name,
-  plate: driverProfiles.plate,
+const DRIVER_TOTAL_CELLS = {
+  driver_id: users.id,
+  driver: buildTextCell(users.name),
+  plate: buildTextCell(driverProfiles.plate),
   trips: count(),
   km: sql`round(sum(${trips.actualKm})::numeric, 2)`,
   minutes: sum(trips.actualMin),
   fares: sum(trips.finalFare),
-  rating: sql`round(${drivers.ratingAvg}::numeric, 2)`,
+  rating: sql`round(${users.ratingAvg}::numeric, 2)`,
 };
 
 export const DRIVER_TOTALS_TABLE: ExportTable = {
-  columns: Object.keys(DRIVER_TOTAL_FIELDS),
-  async buildQueries(db, range) {
-    const query = db
-      .select(aliasFields(DRIVER_TOTAL_FIELDS))
+  titles: Object.keys(DRIVER_TOTAL_CELLS),
+  async *readBatches(db, range) {
+    yield await db
+      .select({ line: buildCsvLine(DRIVER_TOTAL_CELLS) })
       .from(trips)
-      .innerJoin(drivers, eq(drivers.id, trips.driverId))
-      .leftJoin(driverProfiles, eq(driverProfiles.userId, drivers.id))
+      .innerJoin(users, eq(users.id, trips.driverId))
+      .leftJoin(driverProfiles, eq(driverProfiles.userId, users.id))
       .where(buildCompletedTripsFilter(range))
-      .groupBy(drivers.id, driverProfiles.userId)
-      .orderBy(desc(DRIVER_TOTAL_FIELDS.fares), drivers.id);
-    return [query];
+      .groupBy(users.id, driverProfiles.userId)
+      .orderBy(desc(DRIVER_TOTAL_CELLS.fares), users.id);
   },
 };

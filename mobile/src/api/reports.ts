@@ -1,7 +1,5 @@
-import type { DayRange, ExportName, Report } from '@adey/core';
+import { BYTE_ORDER_MARK, type DayRange, type ExportName, type Report } from '@adey/core';
 import { http } from './http';
-
-const BYTE_ORDER_MARK = '\uFEFF';
 
 export function fetchReport(range: DayRange): Promise<Report> {
   return http.get('/operator/report', range);
@@ -9,6 +7,6 @@ export function fetchReport(range: DayRange): Promise<Report> {
 
 export async function fetchExport(name: ExportName, range: DayRange): Promise<string> {
   const text = await http.get<string>(`/operator/${name}.csv`, range);
-  // Decoding the response can drop the byte-order mark, which Excel needs to read Amharic.
+  // Decoding the response can drop the byte-order mark.
   return text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
 }
