@@ -11,8 +11,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ReduceMotion, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsWideScreen } from '../hooks/useIsWideScreen';
@@ -51,6 +51,7 @@ export function MapSheet({
   const topInset = insets.top + TOP_CLEARANCE;
   const [layerHeight, setLayerHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const snapPoints = useSharedValue<(string | number)[]>([HANDLE_HEIGHT]);
   const isWideScreen = useIsWideScreen();
   const isMotionReduced = useReducedMotion();
   const animationConfigs = useMemo(
@@ -66,6 +67,13 @@ export function MapSheet({
     startTransition(() => onHeightChange?.(height));
   }, [contentHeight, layerHeight, topInset, onHeightChange]);
 
+  function handleContentLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen below the top of the navigation stack has no size in a browser.
+    if (layout.height === 0) return;
+    snapPoints.set([layout.height + HANDLE_HEIGHT]);
+    setContentHeight(layout.height);
+  }
+
   return (
     <View
       style={[styles.layer, modal && styles.modalLayer]}
@@ -79,6 +87,9 @@ export function MapSheet({
           accessibilityRole={null}
           accessibilityLabel={null}
           topInset={topInset}
+          // In a browser, dynamic sizing can overwrite the content height with a stale one.
+          enableDynamicSizing={false}
+          snapPoints={snapPoints}
           // The library's own reduced-motion path can leave a remounted sheet off screen,
           // so reduced motion runs a 1 ms animation instead.
           overrideReduceMotion={ReduceMotion.Never}
@@ -99,7 +110,7 @@ export function MapSheet({
             <View
               role={modal ? 'dialog' : 'region'}
               aria-label={label}
-              onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+              onLayout={handleContentLayout}
               style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
             >
               {modal && <OverlayHeader title={label} onClose={onClose} />}

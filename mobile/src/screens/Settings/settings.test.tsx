@@ -111,7 +111,7 @@ describe('profile', () => {
     server.api.onPut('/account/photo').reply(200, buildUser({ photoUrl: '/photos/new' }));
     await pressButton(getPhotoButtonName('choose'));
 
-    await screen.findByText(t('common.photo.remove'));
+    await screen.findByRole('button', { name: t('common.photo.remove') });
     expect(screen.getByLabelText(t('settings.profile.photo')).props.source).toEqual([
       {
         uri: 'https://api.adey.test/photos/new',
