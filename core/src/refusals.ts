@@ -4,7 +4,7 @@ import { PLACE_REFUSALS } from './places';
 import { SAFETY_REFUSALS } from './safety';
 import { TRIP_REFUSALS } from './trips';
 
-export const GENERAL_REFUSALS = {
+const GENERAL_REFUSALS = {
   invalid_input: 400,
   unauthenticated: 401,
   wrong_role: 403,

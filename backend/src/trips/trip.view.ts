@@ -45,7 +45,7 @@ function toDriverView(trip: TripDetails): TripDriver | undefined {
   };
 }
 
-export function toRider({ riderName, riderPhone }: TripRow): Rider | undefined {
+function toRider({ riderName, riderPhone }: TripRow): Rider | undefined {
   return riderName && riderPhone ? { name: riderName, phone: riderPhone } : undefined;
 }
 

@@ -78,7 +78,7 @@ export class StatusChangeDto {
   pin?: string;
 }
 
-export class TripPointDto extends LatLngDto {
+class TripPointDto extends LatLngDto {
   @TimestampField()
   at!: Date;
 
