@@ -51,9 +51,16 @@ function isSection(routeName: string): routeName is Section {
   return routeName === 'Settings' || SECTIONS.some(({ route }) => route === routeName);
 }
 
-/** A detail page belongs to the section from which it was opened. */
+const PARENT_SECTIONS: Record<string, Section> = {
+  CallerBooking: 'LiveTrips',
+  Incident: 'Incidents',
+  ApplicationReview: 'Applications',
+  PlaceEditor: 'Places',
+};
+
+/** A trip or a person belongs to the section from which it was opened. */
 export function getSection({ routes }: NavigationState): Section {
-  return routes.map(({ name }) => name).findLast(isSection) ?? 'LiveTrips';
+  return routes.map(({ name }) => PARENT_SECTIONS[name] ?? name).findLast(isSection) ?? 'LiveTrips';
 }
 
 /** What surrounds every operator page: the sidebar or drawer, the alarm and the live updates. */

@@ -1,4 +1,4 @@
-import { CITY_CENTRE, type FleetPosition } from '@adey/core';
+import type { FleetPosition } from '@adey/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,10 @@ import { useFleet } from '../../../hooks/useOperatorTrips';
 import { formatInteger } from '../../../i18n';
 import { colors, spacing } from '../../../theme';
 
+const CENTRAL_AREA_CORNERS = [
+  { lat: 8.965, lng: 38.71 },
+  { lat: 9.045, lng: 38.83 },
+];
 /** Above this car count, full-size dots would cover the map. */
 const DENSE_FLEET_SIZE = 400;
 const DENSE_DOT_RADIUS = 3.5;
@@ -47,7 +51,7 @@ export function FleetMap(): ReactElement {
         {alertPositions.map((position, index) => (
           <AlertMarker key={index} position={position} />
         ))}
-        {alertPositions.length > 0 && <MapCamera points={[CITY_CENTRE, ...alertPositions]} />}
+        <MapCamera points={[...CENTRAL_AREA_CORNERS, ...alertPositions]} />
       </MapCard>
       <Row wrap gap="xs" style={styles.legend}>
         <Badge tone="success" label={t('operator.live.free')} />
