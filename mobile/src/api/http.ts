@@ -87,7 +87,6 @@ function sendBody<Body>(method: Method, url: string, data: unknown): Promise<Bod
 /** Each method resolves to the response body and rejects with an `ApiError`. */
 export const http = {
   get: <Body>(url: string, params?: object): Promise<Body> => sendRequest({ url, params }),
-  getBlob: (url: string): Promise<Blob> => sendRequest({ url, responseType: 'blob' }),
   post: <Body = void>(url: string, data?: unknown): Promise<Body> => sendBody('post', url, data),
   put: <Body = void>(url: string, data?: unknown): Promise<Body> => sendBody('put', url, data),
   patch: <Body = void>(url: string, data?: unknown): Promise<Body> => sendBody('patch', url, data),
