@@ -8,6 +8,7 @@ import { QueryProvider } from './src/api/QueryProvider';
 import { BannerLayout } from './src/components/Banner';
 import { ConfirmDialog, dismissConfirmDialog } from './src/components/ConfirmDialog';
 import { ConnectionStatusBar } from './src/components/ConnectionStatusBar';
+import { DialogLayerHost } from './src/components/DialogLayer';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { resetPagePath, setPageLanguage } from './src/device/webPage';
 import { AuthAccessoryContext } from './src/hooks/useAuthAccessory';
@@ -59,21 +60,22 @@ export function createApp(services: EntryServices): { App: ComponentType; stop: 
         <StatusBar style="light" />
         <SafeAreaProvider>
           <QueryProvider>
-            <BannerLayout
-              banners={
-                <>
-                  <ConnectionStatusBar />
-                  {services.banners}
-                </>
-              }
-            >
-              <ErrorBoundary onError={services.reportError}>
+            <ErrorBoundary onError={services.reportError}>
+              <BannerLayout
+                banners={
+                  <>
+                    <ConnectionStatusBar />
+                    {services.banners}
+                  </>
+                }
+              >
                 <AuthAccessoryContext value={services.authAccessory}>
                   <RootNavigator />
                 </AuthAccessoryContext>
-              </ErrorBoundary>
-            </BannerLayout>
-            <ConfirmDialog />
+              </BannerLayout>
+              <ConfirmDialog />
+              <DialogLayerHost />
+            </ErrorBoundary>
           </QueryProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,5 +1,6 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { UrlTile } from 'react-native-maps';
 import { AppText } from '../src/components/AppText';
 import { ErrorBoundary } from '../src/components/ErrorBoundary';
 import { MapSheet } from '../src/components/MapSheet';
@@ -65,6 +66,18 @@ describe('getTileSettings', () => {
       tileUrl:
         'https://api.mapbox.com/styles/v1/mapbox/dark-v11/tiles/256/{z}/{x}/{y}@2x?access_token=pk.token',
       tileAttribution: '© Mapbox © OpenStreetMap contributors',
+    });
+  });
+});
+
+describe('map tiles', () => {
+  it('are cached on disk for a week, in a directory per tile server', async () => {
+    await renderApp(createFakeServer({ user: buildUser() }));
+    fireEvent(await screen.findByTestId('map'), 'mapReady');
+
+    expect(screen.UNSAFE_getByType(UrlTile).props).toMatchObject({
+      tileCachePath: expect.stringMatching(/^file:.*cache\/tiles\/tiles\.adey\.test$/),
+      tileCacheMaxAge: 7 * 24 * 60 * 60,
     });
   });
 });

@@ -7,7 +7,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Linking, Modal } from 'react-native';
+import { Linking } from 'react-native';
 import { createApp, type EntryServices } from '../App';
 import { i18n } from '../src/i18n';
 import { useSessionStore } from '../src/store/sessionStore';
@@ -48,7 +48,7 @@ export function pressButton(name: string | RegExp) {
 
 export async function pressDialogButton(name: string) {
   const button = await waitFor(() =>
-    within(screen.UNSAFE_getAllByType(Modal).at(-1)!).getByRole('button', { name }),
+    within(screen.getAllByTestId('dialog').at(-1)!).getByRole('button', { name }),
   );
   await act(async () => void fireEvent.press(button));
 }

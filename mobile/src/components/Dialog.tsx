@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardSurface, colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { DialogLayer } from './DialogLayer';
 import { InsideSheetContext } from './MapSheet';
 import { OverlayHeader } from './OverlayHeader';
 
@@ -28,16 +29,10 @@ export function Dialog({
   const marginVertical = Math.max(insets.top, insets.bottom) + spacing.xl;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <DialogLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <Backdrop onPress={onClose} />
-        <View style={[styles.dialog, { maxWidth, marginVertical }]}>
+        <View testID="dialog" style={[styles.dialog, { maxWidth, marginVertical }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <OverlayHeader title={title} onClose={onClose} />
             {message ? <AppText color="textMuted">{message}</AppText> : null}
@@ -45,7 +40,7 @@ export function Dialog({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

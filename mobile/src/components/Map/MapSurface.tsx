@@ -1,3 +1,5 @@
+import { DAY_MS, SECOND_MS } from '@adey/core';
+import { Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile, type Region } from 'react-native-maps';
@@ -11,6 +13,9 @@ const CITY_REGION: Region = {
   latitudeDelta: CITY_BOUNDS.northEast.lat - CITY_BOUNDS.southWest.lat,
   longitudeDelta: CITY_BOUNDS.northEast.lng - CITY_BOUNDS.southWest.lng,
 };
+
+/** An older tile is still shown while its replacement downloads. */
+const TILE_MAX_AGE_SECONDS = (7 * DAY_MS) / SECOND_MS;
 
 export function MapSurface({
   ref,
@@ -58,6 +63,9 @@ export function MapSurface({
         <UrlTile
           urlTemplate={tileUrl}
           maximumNativeZ={MAX_ZOOM}
+          // Cached tiles are named by coordinates alone, so each tile server gets a directory.
+          tileCachePath={`${Paths.cache.uri}tiles/${new URL(tileUrl).hostname}`}
+          tileCacheMaxAge={TILE_MAX_AGE_SECONDS}
           shouldReplaceMapContent
           zIndex={-1}
         />

@@ -1,8 +1,12 @@
+import type { OperatorIncident } from '@adey/core';
 import { useMutation } from '@tanstack/react-query';
+import { useKeepAwake } from 'expo-keep-awake';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { localNotifications } from '../../device/notifications';
+import { raiseAlert, shouldUseNotification } from '../../device/raiseAlert';
 import { startAlarm } from '../../device/sounds';
 import { refreshIncidents, takeIncident, useOpenIncidents } from '../../hooks/useIncidents';
 import { useServerEvent } from '../../hooks/useServerEvent';
@@ -17,15 +21,27 @@ interface IncidentAlarmProps {
   onOpen: (incidentId: string) => void;
 }
 
+function isAlarming({ urgent, status }: OperatorIncident): boolean {
+  return urgent && status === 'open';
+}
+
+/** The alarm cannot play in the background, where a notification replaces it. */
+function updateNotification(incident: OperatorIncident): void {
+  const { id } = incident;
+  if (!isAlarming(incident)) {
+    void localNotifications.dismiss(id);
+  } else if (shouldUseNotification()) {
+    raiseAlert({ id, title: formatIncidentTitle(incident), body: formatIncidentSummary(incident) });
+  }
+}
+
 /**
  * Shows a bar and loops the alarm while any urgent incident is untaken. Mount it once above the
  * operator's pages: it also keeps every incident query current.
  */
 export function IncidentAlarm({ onOpen }: IncidentAlarmProps): ReactElement | null {
   const { t } = useTranslation();
-  const [incident, ...otherIncidents] = useOpenIncidents().filter(
-    ({ urgent, status }) => urgent && status === 'open',
-  );
+  const [incident, ...otherIncidents] = useOpenIncidents().filter(isAlarming);
   const taking = useMutation({
     mutationFn: takeIncident,
     onSettled: (_result, error, id) => {
@@ -35,6 +51,10 @@ export function IncidentAlarm({ onOpen }: IncidentAlarmProps): ReactElement | nu
   });
   const isSounding = incident !== undefined;
 
+  // The system suspends the app and its socket soon after the screen turns off.
+  useKeepAwake('incident-alarm', { suppressDeactivateWarnings: true });
+  useEffect(() => void localNotifications.requestPermission(), []);
+  useServerEvent('operator:incident', updateNotification);
   useServerEvent('operator:incident', () => void refreshIncidents());
   useEffect(() => (isSounding ? startAlarm() : undefined), [isSounding]);
 

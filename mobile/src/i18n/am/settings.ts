@@ -32,7 +32,7 @@ export const settings: typeof english = {
     action: 'ይውጡ',
     title: 'ከአደይ መውጣት ይፈልጋሉ?',
     message: 'እንደገና ለመግባት አዲስ ኮድ ያስፈልግዎታል።',
-    tripMessage: 'ያልተዘጋ ጉዞ አለዎት። መውጣት ጉዞውን አይሰርዘውም፤ ከዚህ ስልክ ገና ያልተላከ መረጃም ይጠፋል።',
+    tripMessage: 'ያልተዘጋ ጉዞ አለዎት። መውጣት ጉዞውን አይሰርዘውም።',
   },
   deleteAccount: {
     action: 'መለያዎን ያጥፉ',

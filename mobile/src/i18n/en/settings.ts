@@ -31,8 +31,7 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out of Adey?',
     message: 'You will need a new code to sign in again.',
-    tripMessage:
-      'You have a trip open. Signing out does not cancel it, and anything this phone has not sent yet will be lost.',
+    tripMessage: 'You have a trip open. Signing out does not cancel it.',
   },
   deleteAccount: {
     action: 'Delete account',
