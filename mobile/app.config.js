@@ -43,8 +43,12 @@ module.exports = {
       monochromeImage: resolvePath('assets/monochrome-icon.png'),
       backgroundColor,
     },
-    // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // An inexact pre-order reminder can arrive after the claim has lapsed.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

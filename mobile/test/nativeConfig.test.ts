@@ -66,6 +66,7 @@ describe('AndroidManifest.xml', () => {
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       // expo-image-picker needs this one to take a photo on Android 9 and older.
       'WRITE_EXTERNAL_STORAGE',
