@@ -24,7 +24,7 @@ export const ENGLISH_TEXTS: LegalTexts = {
         {
           heading: 'Your location',
           items: [
-            'A passenger’s position is used while the app is open, to name her pickup and show cars nearby. It is kept only as a pickup, destination or favourite, or with an SOS or report. You can refuse it and type your pickup.',
+            'A passenger’s position is used while the app is open, to name her pickup and show cars nearby. During a trip or an SOS the app also reads it in the background, to keep running, and there sends it only for an SOS. It is kept only as a pickup, destination or favourite, or with an SOS or report. You can refuse it and type your pickup.',
             'A driver’s position is sent while she is online or on a trip, also with the app in the background. Between trips only her latest position is kept.',
             'The location stored inside a photo is removed when you upload it.',
           ],

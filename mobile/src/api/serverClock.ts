@@ -3,25 +3,38 @@ import { MINUTE_MS, SECOND_MS } from '@adey/core';
 import { createJsonStorage } from '../storage/jsonStorage';
 import { createEmitter } from '../utils/emitter';
 
+/** A jump of the device clock, at `atMs` on the estimated server clock. */
+export interface ClockJump {
+  atMs: number;
+  durationMs: number;
+}
+
 const MAX_LAG_MS = SECOND_MS / 4;
 /**
  * The monotonic clock stops in deep sleep, which looks like the device clock moving forward. The
- * location task wakes the phone well within this time, so a larger jump is a changed clock.
+ * location task wakes the phone well within this time, so a larger jump is taken for a changed
+ * clock, and never billed, unless the server confirms it.
  */
 const MAX_SLEEP_MS = MINUTE_MS;
+const SLEEP_MATCH_TOLERANCE_MS = 15 * SECOND_MS;
 
 // Stored so that the clock is also right after a restart without a connection.
 const offsetStorage = createJsonStorage<number>('adey.clockOffset');
 const adjustmentEmitter = createEmitter();
+const sleepEmitter = createEmitter<ClockJump[]>();
 
 /** Server time minus device time. */
 let offsetMs = 0;
 /** Device time minus monotonic time at the previous reading. */
 let monotonicOriginMs = getMonotonicOriginMs();
+/** The jumps that the estimate has left out since the last sync. */
+let ignoredJumps: ClockJump[] = [];
 let hasSynced = false;
 let isLongSleepPossible = false;
 
 export const onClockAdjusted = adjustmentEmitter.subscribe;
+/** Fires when the server's time shows that the ignored jumps were time spent asleep. */
+export const onSleepConfirmed = sleepEmitter.subscribe;
 
 function getMonotonicOriginMs(): number {
   return Date.now() - performance.now();
@@ -37,7 +50,17 @@ function compensateForDeviceClockChange(): void {
   const jumpMs = originMs - monotonicOriginMs;
   monotonicOriginMs = originMs;
   const isClockChange = jumpMs < -SECOND_MS || (jumpMs > MAX_SLEEP_MS && !isLongSleepPossible);
-  if (isClockChange) setOffset(offsetMs - jumpMs);
+  if (!isClockChange) return;
+  setOffset(offsetMs - jumpMs);
+  ignoredJumps.push({ atMs: Date.now() + offsetMs, durationMs: jumpMs });
+}
+
+export function sumJumpDurations(jumps: ClockJump[]): number {
+  return jumps.reduce((totalMs, { durationMs }) => totalMs + durationMs, 0);
+}
+
+export function hasIgnoredClockJump(): boolean {
+  return ignoredJumps.length > 0;
 }
 
 export function getServerNowMs(): number {
@@ -67,10 +90,17 @@ export function syncServerClock(serverMs: number, roundTripMs: number): void {
     setOffset(offsetMs + lagMs);
     adjustmentEmitter.emit();
   }
+
+  const ignoredMs = sumJumpDurations(ignoredJumps);
+  if (ignoredMs > MAX_SLEEP_MS && Math.abs(ignoredMs - lagMs) < SLEEP_MATCH_TOLERANCE_MS) {
+    sleepEmitter.emit(ignoredJumps);
+  }
+  ignoredJumps = [];
 }
 
 export async function restoreServerClock(): Promise<void> {
   hasSynced = false;
+  ignoredJumps = [];
   monotonicOriginMs = getMonotonicOriginMs();
   const storedOffsetMs = await offsetStorage.read();
   if (!hasSynced) offsetMs = storedOffsetMs ?? 0;

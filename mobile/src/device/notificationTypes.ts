@@ -15,6 +15,8 @@ export interface LocalNotification {
 export interface LocalNotifications {
   isSupported: boolean;
   requestPermission: () => Promise<void>;
+  /** Whether the user has refused or turned off the app's notifications. */
+  areBlocked: () => Promise<boolean>;
   show: (notification: LocalNotification) => Promise<void>;
   dismiss: (id: string) => Promise<void>;
   cancelScheduled: () => Promise<void>;

@@ -56,6 +56,7 @@ export const localNotifications: LocalNotifications = {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
+  areBlocked: async () => (await Notifications.getPermissionsAsync()).status === 'denied',
   show: async (notification) => {
     const { id, channel, title, body } = notification;
     await createChannel(channel);

@@ -4,6 +4,7 @@ import type { LocalNotifications } from './notificationTypes';
 export const localNotifications: LocalNotifications = {
   isSupported: false,
   requestPermission: () => Promise.resolve(),
+  areBlocked: () => Promise.resolve(false),
   show: () => Promise.resolve(),
   dismiss: () => Promise.resolve(),
   cancelScheduled: () => Promise.resolve(),

@@ -2,7 +2,7 @@ import { getDistanceKm, type LatLng, type LocalizedStop } from '@adey/core';
 import { useEffect, useState } from 'react';
 import { reverseGeocode } from '../api/places';
 import { i18n } from '../i18n';
-import { getOwnPosition, locateOwnPosition, usePositionStore } from '../store/positionStore';
+import { getFreshFix, locateOwnPosition, usePositionStore } from '../store/positionStore';
 import { useLocationPermission } from './useOwnPosition';
 import { useReverseGeocode } from './usePlaces';
 
@@ -24,13 +24,13 @@ export function createUnnamedStop(
 }
 
 function getPositionWithoutDrift(previous: LatLng | null): LatLng | null {
-  const current = getOwnPosition();
+  const current = getFreshFix();
   return previous && current && getDistanceKm(previous, current) < MIN_MOVE_KM ? previous : current;
 }
 
-/** The phone's position as a stop. Null without the permission or a fix. */
+/** The phone's position as a stop. Null without the permission or a fresh fix. */
 export function useOwnStop(): LocalizedStop | null {
-  const [lastPosition, setLastPosition] = useState<LatLng | null>(getOwnPosition);
+  const [lastPosition, setLastPosition] = useState<LatLng | null>(getFreshFix);
   const position = useLocationPermission() === 'granted' ? lastPosition : null;
   const { data: namedStop } = useReverseGeocode(position);
 

@@ -2,10 +2,8 @@ import { formatCoordinates, SECOND_MS, type Trip } from '@adey/core';
 import { openSmsComposer } from '../device/smsComposer';
 import { i18n } from '../i18n';
 import { useConnectionStore } from '../store/connectionStore';
-import { getOwnPosition } from '../store/positionStore';
 import { useCurrentUser } from '../store/sessionStore';
-import { queueSos, useSosStore } from '../store/sosStore';
-import { useTripPositionStore } from '../store/tripPositionStore';
+import { getSosPosition, queueSos, useSosStore } from '../store/sosStore';
 import { usePublicConfig } from './usePublicConfig';
 import { useTrustedContacts } from './useTrustedContacts';
 
@@ -20,7 +18,7 @@ export const SOS_ACKNOWLEDGEMENT_TIMEOUT_MS = 5 * SECOND_MS;
 function formatSosSms(name: string, trip: Trip | null): string {
   const sentences: string[] = [i18n.t('safety.sos.sms.headline', { name })];
   if (trip?.driver) sentences.push(i18n.t('safety.sos.sms.plate', { plate: trip.driver.plate }));
-  const position = getOwnPosition() ?? (trip && useTripPositionStore.getState().positions[trip.id]);
+  const position = getSosPosition(trip?.id);
   if (position) {
     sentences.push(i18n.t('safety.sos.sms.position', { coordinates: formatCoordinates(position) }));
   }

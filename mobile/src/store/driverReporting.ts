@@ -5,7 +5,7 @@ import {
   SECOND_MS,
 } from '@adey/core';
 
-import { getServerNowMs } from '../api/serverClock';
+import { getServerNowMs, onSleepConfirmed } from '../api/serverClock';
 import { isAppInForeground, onAppStateChange } from '../device/appState';
 import { combineSubscriptions, startInterval, type Unsubscribe } from '../utils/emitter';
 import { onResync, useConnectionStore } from './connectionStore';
@@ -13,12 +13,11 @@ import { sendHeartbeat } from './heartbeat';
 import { closeExpiredOffer } from './offerStore';
 import { getFreshFix, usePositionStore } from './positionStore';
 import { setPresenceProblem, usePresenceStore, type PresenceProblem } from './presenceStore';
-import { enqueuePoint, getRecordedTrack, useQueueStore } from './queueStore';
+import { correctQueuedTimes, enqueuePoint, getRecordedTrack, useQueueStore } from './queueStore';
 import { uploadQueue } from './queueUpload';
 import { useSessionStore } from './sessionStore';
 import { hasLiveTrip } from './tripSelectors';
 import { onTripChange, useTripStore } from './tripStore';
-import { refreshStaleTrips } from './tripSync';
 
 const TICK_INTERVAL_MS = SECOND_MS;
 const POINT_INTERVAL_MS = FOREGROUND_HEARTBEAT_MS;
@@ -101,7 +100,7 @@ export async function sendDueReports(): Promise<void> {
   closeExpiredOffer();
   setPresenceProblem(findPresenceProblem(nowMs));
   state.backgroundReportAtMs = isAppInForeground() ? null : nowMs;
-  await Promise.all([sendHeartbeatIfDue(nowMs), uploadQueueIfDue(nowMs), refreshStaleTrips()]);
+  await Promise.all([sendHeartbeatIfDue(nowMs), uploadQueueIfDue(nowMs)]);
 }
 
 function sendReportsNow(): void {
@@ -116,6 +115,10 @@ export function startDriverReporting(): Unsubscribe {
     startInterval(() => void sendDueReports(), TICK_INTERVAL_MS),
     onAppStateChange(() => void sendDueReports()),
     onResync(sendReportsNow),
+    onSleepConfirmed((sleeps) => {
+      correctQueuedTimes(sleeps);
+      if (usePresenceStore.getState().isOnline) setPresenceProblem('background_stopped');
+    }),
     usePositionStore.subscribe(({ fix }, previous) => {
       if (fix === previous.fix) return;
       recordPoint();

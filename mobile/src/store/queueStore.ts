@@ -1,6 +1,7 @@
 import type { IsoTimestamp, TripPoint } from '@adey/core';
 import { create } from 'zustand';
 
+import { sumJumpDurations, type ClockJump } from '../api/serverClock';
 import type { TimedFix } from '../location/locationSource';
 
 /** A driver's tap on Arrived, Start or End that the server has not acknowledged. */
@@ -64,4 +65,19 @@ export function enqueueTap(tap: QueuedTap): void {
 
 export function removeTaps(shouldRemove: (tap: QueuedTap) => boolean): void {
   useQueueStore.setState(({ taps }) => ({ taps: taps.filter((tap) => !shouldRemove(tap)) }));
+}
+
+/** Adds to each queued time the sleeps before it, which the clock had left out. */
+export function correctQueuedTimes(sleeps: ClockJump[]): void {
+  const correctTime = <Item extends { at: IsoTimestamp }>(item: Item): Item => {
+    const itemMs = Date.parse(item.at);
+    const sleptMs = sumJumpDurations(sleeps.filter(({ atMs }) => atMs <= itemMs));
+    return sleptMs === 0 ? item : { ...item, at: new Date(itemMs + sleptMs).toISOString() };
+  };
+
+  const { taps, tracks } = useQueueStore.getState();
+  for (const [tripId, track] of Object.entries(tracks)) {
+    setTrack(tripId, { ...track, points: track.points.map(correctTime) });
+  }
+  useQueueStore.setState({ taps: taps.map(correctTime) });
 }

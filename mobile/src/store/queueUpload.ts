@@ -1,6 +1,8 @@
 import { isFinalStatus, MAX_POINTS_PER_BATCH } from '@adey/core';
 
 import { ApiError, hasErrorCode, ignoreApiError } from '../api/apiError';
+import { probeHealth } from '../api/health';
+import { hasIgnoredClockJump } from '../api/serverClock';
 import { postPoints, postStatus } from '../api/trips';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import {
@@ -55,6 +57,9 @@ async function uploadTap(tap: QueuedTap): Promise<void> {
 }
 
 async function uploadInOrder(): Promise<void> {
+  // The queued times are not final until the server's time has explained a jump of the clock.
+  if (hasIgnoredClockJump() && !(await probeHealth())) return;
+
   const { taps, tracks } = useQueueStore.getState();
   for (const tap of taps) await uploadTap(tap);
   for (const tripId of Object.keys(tracks)) {

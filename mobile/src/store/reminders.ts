@@ -14,9 +14,10 @@ import { coalesceCalls } from '../utils/coalesceCalls';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
 import { useTripStore } from './tripStore';
 
+// Android may deliver a reminder late, so the last one leaves a margin before the claim lapses.
 const REMINDERS = [
   { name: 'setOff', leadMs: ON_MY_WAY_LEAD_MS },
-  { name: 'lastCall', leadMs: PRE_ORDER_MATCHING_LEAD_MS + 10 * MINUTE_MS },
+  { name: 'lastCall', leadMs: PRE_ORDER_MATCHING_LEAD_MS + 20 * MINUTE_MS },
 ] as const;
 
 function createReminders({ id, status, claimed, scheduledFor }: Trip): LocalNotification[] {

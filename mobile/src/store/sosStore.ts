@@ -1,4 +1,9 @@
-import { FOREGROUND_HEARTBEAT_MS, type Incident, type IncidentRequest } from '@adey/core';
+import {
+  FOREGROUND_HEARTBEAT_MS,
+  type Incident,
+  type IncidentRequest,
+  type LatLng,
+} from '@adey/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { ignoreApiError } from '../api/apiError';
@@ -9,6 +14,8 @@ import { coalesceCalls } from '../utils/coalesceCalls';
 import { combineSubscriptions, startInterval, type Unsubscribe } from '../utils/emitter';
 import { onResync } from './connectionStore';
 import { getFreshFix, getOwnPosition, watchOwnPosition } from './positionStore';
+import { useTripPositionStore } from './tripPositionStore';
+import { getStoredTrip } from './tripStore';
 
 interface SosState {
   /** An SOS that the server has not acknowledged. */
@@ -42,9 +49,21 @@ async function sendSosPosition(): Promise<void> {
   if (fix && useSosStore.getState().openSos) await putSosPosition(fix).catch(ignoreApiError);
 }
 
+export async function sendSosReports(): Promise<void> {
+  await Promise.all([sendQueuedSos(), sendSosPosition()]);
+}
+
+/** Prefers a fresh fix, then the car that the user is riding in, then an old fix. */
+export function getSosPosition(tripId: string | undefined): LatLng | null {
+  const trip = tripId ? getStoredTrip(tripId) : undefined;
+  const isInCar = trip?.status === 'in_progress' && !trip.rider;
+  const carPosition = isInCar ? useTripPositionStore.getState().positions[trip.id] : null;
+  return getFreshFix() ?? carPosition ?? getOwnPosition();
+}
+
 /** Queues an SOS and resolves after the first attempt to send it, successful or not. */
 export function queueSos(tripId: string | undefined): Promise<void> {
-  const { lat, lng } = getOwnPosition() ?? {};
+  const { lat, lng } = getSosPosition(tripId) ?? {};
   const at = getServerNow().toISOString();
   useSosStore.setState({ queuedSos: { id: randomUUID(), kind: 'sos', tripId, lat, lng, at } });
   return sendQueuedSos();
@@ -53,10 +72,7 @@ export function queueSos(tripId: string | undefined): Promise<void> {
 function startSosReporting(): Unsubscribe {
   return combineSubscriptions(
     watchOwnPosition(),
-    startInterval(() => {
-      void sendQueuedSos();
-      void sendSosPosition();
-    }, FOREGROUND_HEARTBEAT_MS),
+    startInterval(() => void sendSosReports(), FOREGROUND_HEARTBEAT_MS),
   );
 }
 

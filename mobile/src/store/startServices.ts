@@ -6,21 +6,24 @@ import type { BatchedFix } from '../location/locationSource';
 import { setServices, type AppServices } from '../services';
 import { unloadToken } from '../storage/sessionToken';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
+import { needsBackgroundActivity } from './backgroundActivity';
 import { onResync, startConnectionMonitor } from './connectionStore';
 import { isDriverOnDuty, sendDueReports } from './driverReporting';
 import { waitForStoreWrites } from './persistStore';
 import { receiveFixBatch, startPermissionMonitor } from './positionStore';
 import { startSessionMonitor } from './sessionMonitor';
 import { restoreSession, unloadSession, useSessionStore } from './sessionStore';
+import { sendSosReports } from './sosStore';
+import { refreshStaleTrips } from './tripSync';
 import { connectUserSocket, startUserServices, type UserServices } from './userServices';
 
 async function handleBackgroundFixes(fixes: BatchedFix[]): Promise<void> {
   // The system keeps a task registered across restarts, also after the session has ended.
-  if (!isDriverOnDuty()) return backgroundLocation.stop();
+  if (!needsBackgroundActivity()) return backgroundLocation.stop();
 
   receiveFixBatch(fixes);
   await connectUserSocket();
-  await sendDueReports();
+  await Promise.all([sendSosReports(), refreshStaleTrips(), isDriverOnDuty() && sendDueReports()]);
   await waitForStoreWrites();
 }
 
@@ -49,7 +52,9 @@ export function startServices(services: AppServices): Unsubscribe {
       userServices?.stop();
       userServices = user && startUserServices(user);
     }),
-    onAppStateChange(() => setLongSleepPossible(!isAppInForeground() && !isDriverOnDuty())),
+    onAppStateChange(() =>
+      setLongSleepPossible(!isAppInForeground() && !needsBackgroundActivity()),
+    ),
     startConnectionMonitor(),
     startSessionMonitor(),
     startPermissionMonitor(),

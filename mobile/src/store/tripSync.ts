@@ -16,7 +16,8 @@ import { checkConnection, onResync } from './connectionStore';
 import { hasLiveTrip } from './tripSelectors';
 import { getStoredTrip, receiveTrip, releaseTrip, useTripStore } from './tripStore';
 
-const CHECK_INTERVAL_MS = 8 * SECOND_MS;
+const SILENCE_CHECK_INTERVAL_MS = 8 * SECOND_MS;
+const AGE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_AGE_BEFORE_PICKUP_MS = 30 * SECOND_MS;
 const MAX_AGE_IN_PROGRESS_MS = 2 * MINUTE_MS;
 
@@ -87,7 +88,7 @@ export function startTripSync(): Unsubscribe {
     subscribeToServerEvent('trip', receiveTrip),
     serverEventEmitter.subscribe(recordSocketActivity),
     onResync(() => void refreshTrips()),
-    startInterval(() => void refreshStaleTrips(), CHECK_INTERVAL_MS),
-    startInterval(pollIfSocketIsSilent, CHECK_INTERVAL_MS),
+    startInterval(() => void refreshStaleTrips(), AGE_CHECK_INTERVAL_MS),
+    startInterval(pollIfSocketIsSilent, SILENCE_CHECK_INTERVAL_MS),
   );
 }

@@ -4,8 +4,8 @@ import { closeSocket, openSocket } from '../api/socket';
 import { loadToken } from '../storage/sessionToken';
 import { combineSubscriptions, type Unsubscribe } from '../utils/emitter';
 import { startDriverAlerts, startPassengerAlerts } from './alerts';
+import { startBackgroundActivity } from './backgroundActivity';
 import { onResync } from './connectionStore';
-import { startDriverLocation } from './driverLocation';
 import { startDriverReporting } from './driverReporting';
 import { startOfferSync } from './offerStore';
 import { persistStore } from './persistStore';
@@ -26,7 +26,12 @@ export interface UserServices {
   stop: Unsubscribe;
 }
 
-const TRIP_PARTY_SERVICES = [startTripSync, startSosSync, startSafetyAlerts];
+const TRIP_PARTY_SERVICES = [
+  startTripSync,
+  startSosSync,
+  startSafetyAlerts,
+  startBackgroundActivity,
+];
 
 const SERVICES_BY_ROLE: Record<Role, (() => Unsubscribe)[]> = {
   passenger: [...TRIP_PARTY_SERVICES, startTripPositionSync, startPassengerAlerts],
@@ -35,7 +40,6 @@ const SERVICES_BY_ROLE: Record<Role, (() => Unsubscribe)[]> = {
     startPresenceSync,
     startOfferSync,
     startDriverReporting,
-    startDriverLocation,
     startDriverAlerts,
     startClaimReminders,
   ],

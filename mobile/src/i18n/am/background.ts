@@ -4,7 +4,8 @@ export const background: typeof english = {
   channels: { offers: 'የጉዞ ጥያቄዎች', trips: 'የጉዞ መረጃ' },
   service: {
     title: 'አደይ እየሠራ ነው',
-    body: 'መስመር ላይ ወይም ጉዞ ላይ ሲሆኑ ያሉበት ቦታ ይላካል።',
+    driver: 'መስመር ላይ ወይም ጉዞ ላይ ሲሆኑ ያሉበት ቦታ ይላካል።',
+    passenger: 'ስክሪኑ ጠፍቶም መረጃ ይደርስዎታል።',
   },
   offer: 'አዲስ የጉዞ ጥያቄ',
   arrived: { title: 'ሹፌርዎ ደርሰዋል', body: 'ሰሌዳውን ያረጋግጡ፦ {{plate}}' },
@@ -12,8 +13,8 @@ export const background: typeof english = {
   cancelled: { title: 'ጉዞው ተሰርዟል', body: 'ዝርዝሩን ለማየት አደይን ይክፈቱ።' },
   released: { title: 'ይህ ጉዞ ከእንግዲህ የእርስዎ አይደለም', body: 'ወደ መነሻው አይሂዱ።' },
   reminder: {
-    setOff: 'የቀጠሮ ጉዞዎ አንድ ሰዓት ቀርቶታል',
-    lastCall: 'የቀጠሮ ጉዞዎን እንዳያጡ በ10 ደቂቃ ውስጥ ያረጋግጡ',
+    setOff: 'የቀጠሮ ጉዞዎ ተቃርቧል',
+    lastCall: 'የቀጠሮ ጉዞዎን እንዳያጡ አሁኑኑ ያረጋግጡ',
     body: 'መነሻ ሰዓት፦ {{time}}። ሲነሱ «እየመጣሁ ነው» የሚለውን ይጫኑ።',
   },
 };

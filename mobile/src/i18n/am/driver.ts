@@ -64,7 +64,8 @@ export const driver: typeof english = {
   presence: {
     location_denied: {
       title: 'መስመር ላይ ለመግባት አካባቢዎን ይፍቀዱ',
-      message: 'አደይ የቅርብ ጥያቄዎችን ለመላክና ክፍያውን ለማስላት ይጠቀምበታል። በቅንብሮች ውስጥ Location ይፍቀዱ።',
+      message:
+        'አደይ የቅርብ ጥያቄዎችን ለመላክና ክፍያውን ለማስላት ይጠቀምበታል። በቅንብሮች ውስጥ Location ይፍቀዱ፤ Precise location ያብሩ።',
     },
     no_fix: {
       title: 'ስልክዎ ያሉበትን ቦታ ማግኘት አልቻለም',
@@ -77,6 +78,10 @@ export const driver: typeof english = {
     background_stopped: {
       title: 'ስልክዎ አደይን አቁሞት ነበር',
       message: 'ከበስተጀርባ በነበረበት ጊዜ ጥያቄ አልደረሰዎትም። የባትሪ ቅንብሮችን ያስተካክሉ።',
+    },
+    notificationsBlocked: {
+      title: 'ማሳወቂያዎች ጠፍተዋል',
+      message: 'አደይ ስክሪኑ ላይ ካልሆነ ጥያቄዎችን አይሰሙም። ማሳወቂያዎችን ይፍቀዱ።',
     },
     missedOffers: {
       title: 'ከመስመር ውጭ አድርገንዎታል',

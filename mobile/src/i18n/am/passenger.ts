@@ -12,7 +12,7 @@ export const passenger: typeof english = {
     clear: 'ፍለጋውን ያጽዱ',
     currentLocation: 'አሁን ያሉበት ቦታ',
     locating: 'ያሉበትን በመፈለግ ላይ…',
-    locationDenied: 'ያሉበትን ቦታ ማወቅ አልተፈቀደም። መነሻዎን ይጻፉ ወይም ከካርታው ይምረጡ።',
+    locationDenied: 'ያሉበትን ትክክለኛ ቦታ ማወቅ አልተፈቀደም። መነሻዎን ይጻፉ ወይም ከካርታው ይምረጡ።',
     pickOnMap: 'ከካርታው ይምረጡ',
     recent: 'የቅርብ ጊዜ',
     noResults: 'ቦታው አልተገኘም',

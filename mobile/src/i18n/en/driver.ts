@@ -63,7 +63,7 @@ export const driver = {
     location_denied: {
       title: 'Allow location to go online',
       message:
-        'Adey uses it to send you nearby requests and to measure the fare. Allow location in your settings.',
+        'Adey uses it to send you nearby requests and to measure the fare. In your settings, allow location and turn on Precise location.',
     },
     no_fix: {
       title: 'Your phone cannot find your position',
@@ -76,6 +76,10 @@ export const driver = {
     background_stopped: {
       title: 'Your phone paused Adey',
       message: 'You got no offers while it was in the background. Change your battery settings.',
+    },
+    notificationsBlocked: {
+      title: 'Notifications are off',
+      message: 'You will not hear requests unless Adey is on the screen. Allow notifications.',
     },
     missedOffers: {
       title: 'We set you offline',

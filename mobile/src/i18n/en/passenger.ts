@@ -10,7 +10,7 @@ export const passenger = {
     clear: 'Clear the search',
     currentLocation: 'Current location',
     locating: 'Finding your location…',
-    locationDenied: 'Location is off, so type your pickup or pick it on the map.',
+    locationDenied: 'Precise location is off, so type your pickup or pick it on the map.',
     pickOnMap: 'Pick on the map',
     recent: 'Recent',
     noResults: 'No place found',

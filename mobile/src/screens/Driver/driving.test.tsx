@@ -10,9 +10,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { Polyline, UrlTile } from 'react-native-maps';
 
+import { returnToForeground } from '../../../test/appState';
 import {
   createFakeServer,
   TEST_PIN,
@@ -269,4 +271,17 @@ describe('a change by someone else', () => {
     await act(async () => void server.releaseTrip('trip-1'));
     expect(screen.getByText(t('driver.notices.released.message'))).toBeOnTheScreen();
   });
+});
+
+it('warns an online driver who has turned notifications off in the settings', async () => {
+  await renderHome(createDriverServer({ isOnline: true }));
+  const warning = t('driver.presence.notificationsBlocked.title');
+  expect(screen.queryByText(warning)).toBeNull();
+
+  jest
+    .mocked(Notifications.getPermissionsAsync)
+    .mockResolvedValueOnce({ status: 'denied' } as never);
+  await returnToForeground();
+
+  expect(await screen.findByText(warning)).toBeOnTheScreen();
 });

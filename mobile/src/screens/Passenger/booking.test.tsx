@@ -3,6 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import MapView from 'react-native-maps';
+import { returnToForeground } from '../../../test/appState';
 import { BOLE, buildTrip, PIASSA } from '../../../test/fixtures';
 import { choosePiassa, createPassengerServer, HOME_FAVOURITE } from '../../../test/passengerSteps';
 import { fillField, pressButton, pressControl, renderApp, t } from '../../../test/renderApp';
@@ -49,6 +50,20 @@ describe('place search', () => {
     await renderApp(server);
     await pressButton(HOME_FAVOURITE.label);
     expect(screen.getByText(t('passenger.search.locationDenied'))).toBeOnTheScreen();
+  });
+
+  it('asks for the pickup when the last fix is an hour old', async () => {
+    const server = createPassengerServer();
+    server.location.maxFixAgeMs = HOUR_MS / 2;
+    await renderApp(server);
+    await screen.findByText(BOLE.address);
+
+    server.location.fix = null;
+    server.clockOffsetMs += HOUR_MS;
+    await act(checkConnection);
+    await returnToForeground();
+
+    expect(await screen.findByText(t('passenger.home.enterPickup'))).toBeOnTheScreen();
   });
 
   it('disables Request for a destination at the pickup', async () => {

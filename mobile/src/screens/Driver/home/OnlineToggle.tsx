@@ -11,6 +11,7 @@ import { Toggle } from '../../../components/Toggle';
 import { useIsOffline } from '../../../store/connectionStore';
 import { goOffline, goOnline } from '../../../store/presenceActions';
 import { usePresenceStore, type PresenceProblem } from '../../../store/presenceStore';
+import { NotificationsNotice } from './NotificationsNotice';
 
 interface OnlineToggleProps {
   isApproved: boolean;
@@ -50,6 +51,7 @@ export function OnlineToggle({ isApproved }: OnlineToggleProps): ReactElement {
     if (problem) return <PresenceProblemNotice problem={problem} />;
     if (error?.code === 'location_denied') return <PresenceProblemNotice problem={error.code} />;
     if (error) return <ErrorNotice error={error} />;
+    if (isOnline) return <NotificationsNotice />;
     if (offlineReason !== 'missed_offers') return null;
     return (
       <Notice
