@@ -107,6 +107,7 @@ CREATE TABLE "outbox_messages" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "outbox_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid,
 	"mentioned_user_id" uuid,
+	"trip_id" uuid,
 	"channel" "message_channel" NOT NULL,
 	"recipient" text NOT NULL,
 	"subject" text NOT NULL,
@@ -351,6 +352,7 @@ CREATE UNIQUE INDEX "trip_offers_one_pending_per_trip" ON "trip_offers" USING bt
 CREATE UNIQUE INDEX "trip_offers_one_pending_per_driver" ON "trip_offers" USING btree ("driver_id") WHERE response = 'pending';--> statement-breakpoint
 CREATE INDEX "trip_offers_by_trip" ON "trip_offers" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "outbox_messages_by_due_time" ON "outbox_messages" USING btree ("channel","next_attempt_at");--> statement-breakpoint
+CREATE INDEX "outbox_messages_by_trip" ON "outbox_messages" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "places_by_revision" ON "places" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "driver_presence_free_by_cell" ON "driver_presence" USING btree ("grid_cell") WHERE online and not busy;--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_one_per_trip_and_rater" ON "ratings" USING btree ("trip_id","from_user");--> statement-breakpoint

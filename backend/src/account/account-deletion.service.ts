@@ -50,6 +50,8 @@ export class AccountDeletionService {
       const user = await lockUser(tx, userId);
       if (user.role === 'operator') await reassignCallerTrips(tx, userId);
       await assertNoLiveTrip(tx, userId);
+      // First, so that a rider still gets the text that the release of her pre-order adds.
+      await this.outbox.deleteUserMessages(tx, userId);
       await this.tripRelease.releaseUserTrips(tx, userId, 'account_deleted');
       await this.presence.setOffline(tx, userId);
 
@@ -68,7 +70,6 @@ export class AccountDeletionService {
     await this.deletionHook.callListeners(tx, id);
     await this.favourites.deleteAllFavourites(tx, id);
     await tx.db.delete(driverProfiles).where(eq(driverProfiles.userId, id));
-    await this.outbox.deleteUserMessages(tx, id);
     if (authSubject) {
       await this.sessions.deleteContactSessions(tx, authSubject);
       await this.codes.deleteContactCodes(tx, authSubject);

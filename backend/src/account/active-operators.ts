@@ -1,7 +1,9 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import { ADVISORY_LOCKS } from '../database/advisory-locks';
 import type { Transaction } from '../database/database.service';
+import { outboxMessages } from '../database/schema/outbox';
+import { shareLinks } from '../database/schema/sharing';
 import { trips } from '../database/schema/trips';
 import { users } from '../database/schema/users';
 
@@ -26,11 +28,19 @@ export async function requireOtherOperator(tx: Transaction, operatorId: string):
 
 /**
  * Gives the trips that a leaving operator booked for callers to another operator. The callers keep
- * their bookings, and she keeps no access to their names and addresses.
+ * their bookings, links and texts, and she keeps no access to their names and addresses.
  */
 export async function reassignCallerTrips(tx: Transaction, operatorId: string): Promise<void> {
+  const successorId = await requireOtherOperator(tx, operatorId);
+  const isCallerTrip = and(eq(trips.passengerId, operatorId), isNotNull(trips.riderPhone));
+  const tripIds = tx.db.select({ id: trips.id }).from(trips).where(isCallerTrip);
   await tx.db
-    .update(trips)
-    .set({ passengerId: await requireOtherOperator(tx, operatorId) })
-    .where(and(eq(trips.passengerId, operatorId), isNotNull(trips.riderPhone)));
+    .update(shareLinks)
+    .set({ ownerId: successorId })
+    .where(and(eq(shareLinks.ownerId, operatorId), inArray(shareLinks.tripId, tripIds)));
+  await tx.db
+    .update(outboxMessages)
+    .set({ userId: successorId })
+    .where(and(eq(outboxMessages.userId, operatorId), inArray(outboxMessages.tripId, tripIds)));
+  await tx.db.update(trips).set({ passengerId: successorId }).where(isCallerTrip);
 }

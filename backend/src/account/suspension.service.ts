@@ -4,11 +4,14 @@ import { toUserView } from '../auth/user.view';
 import { Refusal } from '../common/refusal';
 import { DatabaseService, type Transaction } from '../database/database.service';
 import type { UserRow } from '../database/schema/users';
+import { OutboxService } from '../messaging/outbox.service';
 import { PresenceService } from '../presence/presence.service';
 import { RealtimeService } from '../realtime/realtime.service';
+import type { TripDetails } from '../trips/trip-details';
 import { TripReleaseService } from '../trips/trip-release.service';
 import { TripTransitionService } from '../trips/trip-transition.service';
 import { requireOtherOperator } from './active-operators';
+import { getFinalFareMessage } from './final-fare.messages';
 
 /** Suspension stops everything at once, except a trip in progress, which may finish. */
 @Injectable()
@@ -16,20 +19,16 @@ export class SuspensionService implements OnModuleInit {
   constructor(
     private readonly database: DatabaseService,
     private readonly realtime: RealtimeService,
+    private readonly outbox: OutboxService,
     private readonly presence: PresenceService,
     private readonly tripRelease: TripReleaseService,
     private readonly transitions: TripTransitionService,
   ) {}
 
   onModuleInit(): void {
-    this.transitions.transitionHook.addListener((tx, { before, after }) => {
-      if (before.status !== 'in_progress') return;
-      for (const party of [after.passenger, after.driver]) {
-        if (party?.status === 'suspended') {
-          tx.afterCommit(() => this.closeSocketsUnlessOnTrip(party));
-        }
-      }
-    });
+    this.transitions.transitionHook.addListener((tx, { after }) =>
+      this.blockSuspendedParties(tx, after),
+    );
   }
 
   async suspendUser(tx: Transaction, userId: string): Promise<UserRow> {
@@ -54,6 +53,18 @@ export class SuspensionService implements OnModuleInit {
     const activeUser = await updateUser(tx, user, { status: 'active' });
     tx.afterCommit(() => this.realtime.emitToUser(userId, 'account', toUserView(activeUser)));
     return activeUser;
+  }
+
+  /** Her app is blocked as the trip completes, so the fare reaches her by SMS or e-mail. */
+  private async blockSuspendedParties(tx: Transaction, trip: TripDetails): Promise<void> {
+    if (trip.finalFare === null) return;
+    for (const party of [trip.passenger, trip.driver]) {
+      if (party?.status !== 'suspended' || party.role === 'operator' || !party.authSubject)
+        continue;
+      const message = getFinalFareMessage(party.language, trip.finalFare);
+      await this.outbox.enqueueMessage(tx, { userId: party.id, to: party.authSubject, ...message });
+      tx.afterCommit(() => this.closeSocketsUnlessOnTrip(party));
+    }
   }
 
   private async closeSocketsUnlessOnTrip(user: UserRow): Promise<void> {

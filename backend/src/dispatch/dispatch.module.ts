@@ -10,5 +10,6 @@ import { OffersService } from './offers.service';
   imports: [PresenceModule, TripsModule],
   controllers: [OffersController],
   providers: [DispatchService, DispatchSweepService, OffersService],
+  exports: [DispatchService],
 })
 export class DispatchModule {}

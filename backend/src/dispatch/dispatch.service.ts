@@ -66,6 +66,19 @@ export class DispatchService implements OnModuleInit {
     return wasPending;
   }
 
+  /** Passes on the offer of a driver who can no longer take it. */
+  async withdrawDriverOffer(tx: Transaction, driverId: string): Promise<void> {
+    const offer = await findPendingDriverOffer(tx.db, driverId);
+    if (!offer) return;
+    await this.closeOffer(tx, offer, 'expired');
+    // A separate transaction, because a trip is locked before presence and offer rows.
+    tx.afterCommit(() =>
+      this.database.runTransaction(async (searchTx) =>
+        this.advanceSearch(searchTx, await lockTrip(searchTx, offer.tripId)),
+      ),
+    );
+  }
+
   private async sendNextOffer(tx: Transaction, trip: TripDetails): Promise<void> {
     if (!trip.searchExpiresAt) return;
     const sentAt = this.clock.now();
@@ -106,18 +119,5 @@ export class DispatchService implements OnModuleInit {
     } else if (before.claimed && after.status === 'arriving' && after.driverId) {
       await this.withdrawDriverOffer(tx, after.driverId);
     }
-  }
-
-  /** Passes on the offer of a driver who can no longer take it. */
-  private async withdrawDriverOffer(tx: Transaction, driverId: string): Promise<void> {
-    const offer = await findPendingDriverOffer(tx.db, driverId);
-    if (!offer) return;
-    await this.closeOffer(tx, offer, 'expired');
-    // A separate transaction, because a trip is locked before presence and offer rows.
-    tx.afterCommit(() =>
-      this.database.runTransaction(async (searchTx) =>
-        this.advanceSearch(searchTx, await lockTrip(searchTx, offer.tripId)),
-      ),
-    );
   }
 }

@@ -13,6 +13,8 @@ export interface OutboxMessage extends MailMessage {
   userId?: string;
   /** Another account that the text names. Its deletion also withdraws the message. */
   mentionedUserId?: string | null;
+  /** Messages about one trip reach a recipient in order, so the last one she reads is true. */
+  tripId?: string;
 }
 
 type Channel = OutboxRow['channel'];
@@ -22,6 +24,12 @@ const BATCH_SIZE = 50;
 const DELIVERY_LEASE_MS = 20 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_MESSAGE_AGE_MS = DAY_MS;
+
+const HAS_NO_EARLIER_MESSAGE = sql`not exists (
+  select from ${outboxMessages} as earlier
+  where earlier.trip_id = ${outboxMessages.tripId}
+    and earlier.recipient = ${outboxMessages.recipient} and earlier.id < ${outboxMessages.id}
+)`;
 
 /** Durable SMS and mail: stored in the caller's transaction, then delivered at least once. */
 @Injectable()
@@ -47,7 +55,7 @@ export class OutboxService {
 
   /** An SMS is dropped when no gateway is configured. */
   async enqueueMessage(tx: Transaction, message: OutboxMessage): Promise<void> {
-    const { userId, mentionedUserId, to, subject, text } = message;
+    const { userId, mentionedUserId, tripId, to, subject, text } = message;
     if (!this.sender.canSendTo(to)) {
       this.logger.warn('An SMS was dropped because SMS_GATEWAY_URL is not set');
       return;
@@ -57,6 +65,7 @@ export class OutboxService {
     await tx.db.insert(outboxMessages).values({
       userId,
       mentionedUserId,
+      tripId,
       channel,
       recipient: to,
       subject,
@@ -77,7 +86,7 @@ export class OutboxService {
     const rows = await this.leaseDueMessages(channel);
     rows.sort((first, second) => first.id - second.id);
     await Promise.all(rows.map((row) => this.deliverMessage(row)));
-    if (rows.length === BATCH_SIZE) this.deliveryTriggers[channel]();
+    if (rows.length > 0) this.deliveryTriggers[channel]();
   }
 
   /** New messages come first, so that an SOS never waits behind a backlog of retries. */
@@ -87,7 +96,13 @@ export class OutboxService {
     const dueIds = db
       .select({ id: outboxMessages.id })
       .from(outboxMessages)
-      .where(and(eq(outboxMessages.channel, channel), lte(outboxMessages.nextAttemptAt, now)))
+      .where(
+        and(
+          eq(outboxMessages.channel, channel),
+          lte(outboxMessages.nextAttemptAt, now),
+          HAS_NO_EARLIER_MESSAGE,
+        ),
+      )
       .orderBy(outboxMessages.attemptCount, outboxMessages.id)
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true });

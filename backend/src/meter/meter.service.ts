@@ -57,13 +57,9 @@ export class MeterService {
     return rows.sort((first, second) => first.at.getTime() - second.at.getTime()).map(toTripPoint);
   }
 
-  /** Leaves out points recorded after End, which would show where the driver went next. */
-  async getTrack(
-    { id, endedAt }: Pick<TripRow, 'id' | 'endedAt'>,
-    db: Executor = this.database.db,
-  ): Promise<TripPoint[]> {
+  async getTrack({ id }: TripRow, db: Executor = this.database.db): Promise<TripPoint[]> {
     const rows = await listPointsQuery(db).execute({ tripId: id });
-    return rows.filter(({ at }) => !endedAt || at <= endedAt).map(toTripPoint);
+    return rows.map(toTripPoint);
   }
 
   async readMeter(db: Executor, trip: TripRow, endedAt: Date): Promise<MeterReading> {

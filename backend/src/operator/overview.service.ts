@@ -3,6 +3,7 @@ import {
   getAddisDay,
   SEARCH_ALERT_LEAD_MS,
   SECOND_MS,
+  SILENT_PHONE_MS,
   TRIP_ALERT_KINDS,
   UNCLAIMED_NOTICE_LEAD_MS,
   type DeskOverview,
@@ -11,11 +12,12 @@ import {
   type TripAlertKind,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { Clock } from '../common/clock';
 import { DatabaseService } from '../database/database.service';
-import { trips } from '../database/schema/trips';
+import { driverPresence } from '../database/schema/presence';
+import { IS_LIVE_WITH_DRIVER, trips } from '../database/schema/trips';
 import { summarizeRequests } from '../reports/request-figures.queries';
 import { ExpiringValue } from './expiring-value';
 import { loadOperatorTripViewer } from './operator-trip.view';
@@ -25,6 +27,15 @@ const TODAY_FIGURES_MAX_AGE_MS = 15 * SECOND_MS;
 
 function getAlertQuery(kind: TripAlertKind, now: Date): { condition?: SQL; order: PgColumn } {
   switch (kind) {
+    // Once the trip is in progress, a silent phone opens an incident instead.
+    case 'driver_silent':
+      return {
+        condition: sql`${IS_LIVE_WITH_DRIVER} and ${trips.startedAt} is null and (
+          select greatest(${driverPresence.updatedAt}, ${trips.statusChangedAt})
+          from ${driverPresence} where ${driverPresence.driverId} = ${trips.driverId}
+        ) <= ${addMs(now, -SILENT_PHONE_MS)}`,
+        order: trips.statusChangedAt,
+      };
     case 'search_failing':
       return {
         condition: lte(trips.searchExpiresAt, addMs(now, SEARCH_ALERT_LEAD_MS)),

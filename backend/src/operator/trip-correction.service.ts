@@ -164,7 +164,7 @@ export class TripCorrectionService {
         isDriver: user === driver,
       });
       const subject = CORRECTION_SUBJECTS[user.language];
-      await this.outbox.enqueueMessage(tx, { userId: user.id, to, subject, text });
+      await this.outbox.enqueueMessage(tx, { userId: user.id, tripId: trip.id, to, subject, text });
     }
   }
 }

@@ -8,13 +8,12 @@ import {
 import { FileFieldsInterceptor } from '@nestjs/platform-express';
 import { ApiConsumes, ApiProperty } from '@nestjs/swagger';
 import { catchError } from 'rxjs';
+import { MULTIPART_FIELD_LIMITS } from '../common/multipart-limits';
 import { Refusal } from '../common/refusal';
 
 /** The value of `@UploadedFiles()`. It is undefined when the request is not multipart. */
 export type UploadedPhotos<Field extends string> =
   Partial<Record<Field, Express.Multer.File[]>> | undefined;
-
-const TEXT_FIELD_LIMITS = { fields: 20, fieldSize: 4096 };
 
 const sizeRefusalInterceptor: NestInterceptor = {
   intercept: (_context, next) =>
@@ -29,7 +28,7 @@ const sizeRefusalInterceptor: NestInterceptor = {
 /** Parses a multipart body that has at most one file in each of `fieldNames`. */
 export function AcceptPhotos(...fieldNames: string[]): MethodDecorator {
   const fields = fieldNames.map((name) => ({ name, maxCount: 1 }));
-  const limits = { ...TEXT_FIELD_LIMITS, fileSize: MAX_PHOTO_BYTES };
+  const limits = { ...MULTIPART_FIELD_LIMITS, fileSize: MAX_PHOTO_BYTES };
   return applyDecorators(
     ApiConsumes('multipart/form-data'),
     UseInterceptors(sizeRefusalInterceptor, FileFieldsInterceptor(fields, { limits })),

@@ -41,6 +41,7 @@ export class PreOrderNoticesService implements OnModuleInit {
     await this.outbox.enqueueMessage(tx, {
       userId,
       mentionedUserId: trip.driverId,
+      tripId: trip.id,
       to,
       subject: NOTICE_SUBJECTS[language],
       text,

@@ -1,23 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq } from 'drizzle-orm';
 import { Clock } from '../common/clock';
 import { Refusal } from '../common/refusal';
-import { DatabaseService, type Executor } from '../database/database.service';
+import { DatabaseService } from '../database/database.service';
 import { blockedPairs } from '../database/schema/blocks';
-import { tripTransitions } from '../database/schema/trips';
+import { DispatchService } from '../dispatch/dispatch.service';
+import { findPendingTripOffer } from '../dispatch/offer.queries';
 import { TripReleaseService } from '../trips/trip-release.service';
-import { lockOpenTrips } from '../trips/trip.queries';
+import { listAssignedDrivers, lockOpenTrips } from '../trips/trip.queries';
 import { assertBookedInApp, getReportableTrip } from './trip-party';
-
-async function findLatestDriverId(db: Executor, tripId: string): Promise<string | null> {
-  const [assignment] = await db
-    .select()
-    .from(tripTransitions)
-    .where(and(eq(tripTransitions.tripId, tripId), eq(tripTransitions.status, 'assigned')))
-    .orderBy(desc(tripTransitions.version))
-    .limit(1);
-  return assignment?.actorId ?? null;
-}
 
 @Injectable()
 export class BlocksService {
@@ -25,6 +15,7 @@ export class BlocksService {
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly release: TripReleaseService,
+    private readonly dispatch: DispatchService,
   ) {}
 
   /** A passenger can also block a driver who has since given the trip up. */
@@ -34,7 +25,8 @@ export class BlocksService {
       const trip = await getReportableTrip(tx.db, tripId, userId, now);
       await assertBookedInApp(tx.db, trip);
       const { passengerId } = trip;
-      const driverId = trip.driverId ?? (await findLatestDriverId(tx.db, tripId));
+      const [latestDriver] = await listAssignedDrivers(tx.db, tripId);
+      const driverId = trip.driverId ?? latestDriver?.id;
       if (!driverId) throw new Refusal('trip_not_matched', `Trip ${tripId} has had no driver`);
 
       await tx.db
@@ -42,8 +34,10 @@ export class BlocksService {
         .values({ passengerId, driverId, createdAt: now })
         .onConflictDoNothing();
 
-      // An existing claim would bring the pair together again. It ends like a dropped claim.
+      // A pending offer or an existing claim would bring the pair together again.
       for (const openTrip of await lockOpenTrips(tx, passengerId)) {
+        const offer = await findPendingTripOffer(tx.db, openTrip.id);
+        if (offer?.driverId === driverId) await this.dispatch.withdrawDriverOffer(tx, driverId);
         if (!openTrip.claimed || openTrip.driverId !== driverId) continue;
         await this.release.returnToSearch(tx, openTrip, {
           actor: 'system',

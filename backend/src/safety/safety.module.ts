@@ -1,5 +1,6 @@
 import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
 import compression from 'compression';
+import { DispatchModule } from '../dispatch/dispatch.module';
 import { MeterModule } from '../meter/meter.module';
 import { PlacesModule } from '../places/places.module';
 import { PresenceModule } from '../presence/presence.module';
@@ -30,7 +31,7 @@ import { TrustedContactsController } from './sharing/trusted-contacts.controller
 import { TrustedContactsService } from './sharing/trusted-contacts.service';
 
 @Module({
-  imports: [MeterModule, PlacesModule, PresenceModule, TripsModule],
+  imports: [DispatchModule, MeterModule, PlacesModule, PresenceModule, TripsModule],
   controllers: [
     BlocksController,
     FollowController,

@@ -1,17 +1,21 @@
 import { isDueForMatching } from '@adey/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
+import { Hook } from '../common/hook';
 import { Refusal } from '../common/refusal';
 import type { Transaction } from '../database/database.service';
 import type { TripRow } from '../database/schema/trips';
 import type { ChangeOrigin } from './trip-change';
-import type { TripDetails } from './trip-details';
+import { loadTripDetails, type TripDetails } from './trip-details';
 import { assertCanTransition, TripTransitionService } from './trip-transition.service';
 import { lockOpenTrips } from './trip.queries';
 
 /** Takes a trip that has not started away from its driver or its passenger. */
 @Injectable()
 export class TripReleaseService {
+  /** Called in the transaction in which a driver cancels with the reason `unsafe`. */
+  readonly unsafeReportHook = new Hook<[Transaction, TripDetails]>();
+
   constructor(
     private readonly clock: Clock,
     private readonly transitions: TripTransitionService,
@@ -48,7 +52,18 @@ export class TripReleaseService {
         'The reason no_show is not allowed before noShowAllowedAt',
       );
     }
-    return this.transitions.applyTransition(tx, trip, { ...origin, status: 'cancelled' });
+    const cancelledTrip = await this.transitions.applyTransition(tx, trip, {
+      ...origin,
+      status: 'cancelled',
+    });
+    if (!isNoShow) await this.unsafeReportHook.callListeners(tx, cancelledTrip);
+    return cancelledTrip;
+  }
+
+  /** A driver's `unsafe` report stands even when someone else's cancel arrived before it. */
+  async reportUnsafeAfterCancel(tx: Transaction, trip: TripRow): Promise<void> {
+    if (trip.status !== 'cancelled' || trip.cancelledBy === 'driver') return;
+    await this.unsafeReportHook.callListeners(tx, await loadTripDetails(tx.db, trip));
   }
 
   /**

@@ -55,6 +55,9 @@ export class TripStatusService {
     if (isPassenger && request.status !== 'cancelled') {
       throw new Refusal('wrong_role', `A passenger cannot set status ${request.status}`);
     }
+    if (!isPassenger && request.reason === 'unsafe') {
+      await this.release.reportUnsafeAfterCancel(tx, trip);
+    }
     if (hasReachedStatus(trip, request.status)) return loadTripView(tx.db, trip, userId);
 
     const result = isPassenger

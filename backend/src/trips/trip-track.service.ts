@@ -1,4 +1,4 @@
-import { MAX_POINTS_PER_TRIP, type TripPoint } from '@adey/core';
+import { isFinalStatus, MAX_POINTS_PER_TRIP, type TripPoint } from '@adey/core';
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
@@ -15,6 +15,7 @@ const findDrivenTripQuery = definePreparedQuery('find_driven_trip', (db) =>
     .select({
       status: trips.status,
       claimed: trips.claimed,
+      reviewFlag: trips.reviewFlag,
       passengerId: trips.passengerId,
       passengerStatus: users.status,
       pointCount: db.$count(tripPoints, eq(tripPoints.tripId, trips.id)),
@@ -38,7 +39,10 @@ export class TripTrackService {
   async addPoints(driverId: string, tripId: string, points: TripPoint[]): Promise<void> {
     const [trip] = await findDrivenTripQuery(this.database.db).execute({ tripId, driverId });
     if (!trip) throw createTripNotFound(tripId);
-    if (trip.claimed || trip.status === 'cancelled') {
+    // The operator who reviews a ride that started after its cancel needs its track.
+    const wasNeverDriven =
+      trip.status === 'cancelled' && trip.reviewFlag !== 'started_after_cancel';
+    if (trip.claimed || wasNeverDriven) {
       throw new Refusal(
         'invalid_transition',
         `Trip ${tripId} takes no points in status ${trip.status}`,
@@ -54,12 +58,15 @@ export class TripTrackService {
     if (trip.passengerStatus === 'deleted') return;
 
     const newPoints = await this.meter.storePoints(tripId, points);
-    if (newPoints.length > 0 && trip.status !== 'completed') {
+    if (newPoints.length > 0 && !isFinalStatus(trip.status)) {
       this.realtime.emitToUser(trip.passengerId, 'trip:points', { tripId, points: newPoints });
     }
   }
 
+  /** Leaves out points recorded after the trip ended, which show where the driver went next. */
   async getTrack(userId: string, tripId: string): Promise<TripPoint[]> {
-    return this.meter.getTrack(await getOwnTrip(this.database.db, tripId, userId));
+    const trip = await getOwnTrip(this.database.db, tripId, userId);
+    const points = await this.meter.getTrack(trip);
+    return points.filter(({ at }) => !trip.endedAt || new Date(at) <= trip.endedAt);
   }
 }

@@ -1,5 +1,5 @@
 import { isTripLive, type ReleasedTrip, type UserStatus } from '@adey/core';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
@@ -9,7 +9,7 @@ import {
   tripTransitions,
   type TripRow,
 } from '../database/schema/trips';
-import { users } from '../database/schema/users';
+import { users, type UserRow } from '../database/schema/users';
 
 const IS_REQUESTED_TRIP = eq(trips.id, sql.placeholder('id'));
 
@@ -113,4 +113,15 @@ export async function findDriverRelease(
       (status === 'searching' || status === 'scheduled'),
   );
   return release && { id: tripId, status: release.status, version: release.version };
+}
+
+/** Every driver who was ever assigned to the trip, latest first. */
+export async function listAssignedDrivers(db: Executor, tripId: string): Promise<UserRow[]> {
+  const rows = await db
+    .select({ driver: users })
+    .from(tripTransitions)
+    .innerJoin(users, eq(users.id, tripTransitions.actorId))
+    .where(and(eq(tripTransitions.tripId, tripId), eq(tripTransitions.status, 'assigned')))
+    .orderBy(desc(tripTransitions.version));
+  return rows.map(({ driver }) => driver);
 }

@@ -118,6 +118,11 @@ describe('deleting an account with history', () => {
     expect(await searchAllTables(personalValues)).toContain('trips: Jacaranda');
 
     await passenger.delete('/account').expect(200);
+    // The text that tells her rider of the cancelled pre-order stays until it is delivered.
+    expect(await searchAllTables(personalValues)).toEqual([`outbox_messages: ${SISTER.phone}`]);
+    jest.restoreAllMocks();
+    await server.runDueWork();
+    await server.advanceClock(MINUTE_MS);
     expect(await searchAllTables(personalValues)).toEqual([]);
     expect(await listPhotoFiles(passenger.id)).toEqual([]);
   });

@@ -153,3 +153,9 @@ describe("a driver's photos", () => {
     expect(await getOutcome(driver.get(`/photos/${driver.user.photoId}`))).toBe('404 not_found');
   });
 });
+
+it('refuses a multipart field name with an array index', async () => {
+  const driver = await server.createDriver();
+  const response = await driver.put('/driver/application').field('name[4294967294]', 'Selam');
+  expect([response.status, response.body.code]).toEqual([400, 'invalid_input']);
+});

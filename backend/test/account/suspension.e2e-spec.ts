@@ -106,6 +106,14 @@ describe('suspension during a trip in progress', () => {
     expect(await passengerSocket.waitForEvent('trip:position')).toMatchObject({ lat: PICKUP.lat });
   });
 
+  it('texts the driver the fare, since her app is blocked at End', async () => {
+    const { driver, trip } = await createRide('in_progress');
+    await suspendUser(driver);
+    const { finalFare } = (await postStatus(driver, trip, 'completed')).body;
+    const [message] = await server.readMessages(driver.contact);
+    expect(message!.text).toContain(`${finalFare} birr`);
+  });
+
   it('keeps her socket open until the trip ends', async () => {
     const { driver, passenger, trip } = await createRide('in_progress');
     const socket = await server.connectSocket(passenger);

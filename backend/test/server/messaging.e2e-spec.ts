@@ -7,7 +7,7 @@ import { createSmtpMailSender } from '../../src/messaging/smtp-mail-sender';
 import { TestServer, useTestServer, waitUntil } from '../support';
 import { HttpReceiver } from '../support/http-receiver';
 import { SmtpReceiver } from '../support/smtp-receiver';
-import { createTripSteps, getOutcome } from '../trips/trip-steps';
+import { createTripSteps, getOutcome, postStatus } from '../trips/trip-steps';
 
 const EMAIL = 'hana@example.com';
 const PHONE = '+251911234567';
@@ -69,6 +69,22 @@ describe('with an SMTP server and an SMS gateway', () => {
     smtp.isRefusing = true;
     gateway.getStatus = () => 403;
     expect(await getOutcome(requestCode(contact))).toBe('503 code_delivery_failed');
+  });
+
+  it("delivers a trip's texts in order after the gateway refused the first", async () => {
+    gateway.getStatus = () => 503;
+    const rider = { name: 'Almaz', phone: PHONE };
+    const { passenger, trip } = await createTripSteps(server).createRide('assigned', { rider });
+    await server.runDueWork();
+    gateway.getStatus = () => 202;
+    gateway.requests.length = 0;
+    await postStatus(passenger, trip, 'cancelled');
+    await server.runDueWork();
+    await server.advanceClock(MINUTE_MS);
+    expect(getSentSms().map(({ text }) => text)).toEqual([
+      expect.stringContaining('Selam'),
+      expect.stringContaining('No car is coming'),
+    ]);
   });
 
   it("keeps a user's text out of the gateway's other parameters", async () => {

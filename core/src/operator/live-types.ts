@@ -10,7 +10,12 @@ export interface Fleet {
 }
 
 /** Most urgent first. */
-export const TRIP_ALERT_KINDS = ['search_failing', 'pre_order_unclaimed', 'marked'] as const;
+export const TRIP_ALERT_KINDS = [
+  'driver_silent',
+  'search_failing',
+  'pre_order_unclaimed',
+  'marked',
+] as const;
 export type TripAlertKind = (typeof TRIP_ALERT_KINDS)[number];
 
 export interface TripAlert {

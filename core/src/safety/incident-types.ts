@@ -68,6 +68,8 @@ export interface IncidentPerson {
   role: Role | 'rider';
   name: string;
   phone: string;
+  /** True for a driver who had been assigned to the trip and no longer was. */
+  hasLeftTrip?: boolean;
 }
 
 export interface OperatorIncident extends Incident {

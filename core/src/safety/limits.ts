@@ -25,3 +25,6 @@ export const RIDE_CHECK_TIMEOUT_MS = MINUTE_MS;
 export function isReportWindowOpen(endedAt: Date | null, now: Date): boolean {
   return endedAt === null || now.getTime() - endedAt.getTime() <= REPORT_WINDOW_MS;
 }
+
+/** A driver on a trip whose phone is silent for this long is reported to the desk. */
+export const SILENT_PHONE_MS = 4 * MINUTE_MS;

@@ -10,6 +10,7 @@ export const outboxMessages = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     userId: uuid(),
     mentionedUserId: uuid(),
+    tripId: uuid(),
     channel: messageChannelEnum().notNull(),
     recipient: text().notNull(),
     subject: text().notNull(),
@@ -18,6 +19,9 @@ export const outboxMessages = pgTable(
     nextAttemptAt: timestamptz().notNull(),
     createdAt: timestamptz().notNull(),
   },
-  (table) => [index('outbox_messages_by_due_time').on(table.channel, table.nextAttemptAt)],
+  (table) => [
+    index('outbox_messages_by_due_time').on(table.channel, table.nextAttemptAt),
+    index('outbox_messages_by_trip').on(table.tripId),
+  ],
 );
 export type OutboxRow = typeof outboxMessages.$inferSelect;

@@ -22,6 +22,7 @@ import {
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { Access, CurrentUser } from '../../auth/access';
+import { MULTIPART_FIELD_LIMITS } from '../../common/multipart-limits';
 import { Refusal } from '../../common/refusal';
 import type { UserRow } from '../../database/schema/users';
 import {
@@ -33,7 +34,7 @@ import {
 import { OperatorPlacesService } from './operator-places.service';
 import { PlaceImportService } from './place-import.service';
 
-const UPLOAD_LIMITS = { fileSize: MAX_IMPORT_BYTES, fields: 5, fieldSize: 1024 };
+const UPLOAD_LIMITS = { ...MULTIPART_FIELD_LIMITS, fileSize: MAX_IMPORT_BYTES };
 
 function AcceptCsv(): MethodDecorator {
   return applyDecorators(

@@ -10,13 +10,14 @@ import {
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
-import type { Transaction } from '../../database/database.service';
+import type { Executor, Transaction } from '../../database/database.service';
 import { incidents, type IncidentRow } from '../../database/schema/incidents';
 import type { TripRow } from '../../database/schema/trips';
 import type { UserRow } from '../../database/schema/users';
 import { PlacesService } from '../../places/places.service';
 import { RealtimeService } from '../../realtime/realtime.service';
-import { loadTripDetails, type TripDetails } from '../../trips/trip-details';
+import { loadTripDetails } from '../../trips/trip-details';
+import { listAssignedDrivers } from '../../trips/trip.queries';
 import { getIncident, IS_OPEN_INCIDENT, type LocatedIncident } from './incident.queries';
 import { toIncidentView, toOperatorIncidentView } from './incident.view';
 
@@ -36,16 +37,16 @@ function toIncidentPerson({ id, role, name, phone }: UserRow): IncidentPerson {
   return { userId: id, role, name, phone };
 }
 
-function listTripPeople({
-  passenger,
-  driver,
-  riderName,
-  riderPhone,
-}: TripDetails): IncidentPerson[] {
+/** Includes drivers who gave the trip up, since a report can be about one of them. */
+async function listTripPeople(db: Executor, trip: TripRow): Promise<IncidentPerson[]> {
+  const { passenger, riderName, riderPhone } = await loadTripDetails(db, trip);
   const people = [toIncidentPerson(passenger)];
   if (riderName && riderPhone)
     people.push({ userId: null, role: 'rider', name: riderName, phone: riderPhone });
-  if (driver) people.push(toIncidentPerson(driver));
+  for (const driver of await listAssignedDrivers(db, trip.id)) {
+    const person = toIncidentPerson(driver);
+    people.push(driver.id === trip.driverId ? person : { ...person, hasLeftTrip: true });
+  }
   return people;
 }
 
@@ -68,7 +69,7 @@ export class IncidentWriterService {
       reporter,
       ...values
     } = newIncident;
-    const people = trip ? listTripPeople(await loadTripDetails(tx.db, trip)) : [];
+    const people = trip ? await listTripPeople(tx.db, trip) : [];
     if (!trip && reporter) people.push(toIncidentPerson(reporter));
 
     await tx.db.insert(incidents).values({

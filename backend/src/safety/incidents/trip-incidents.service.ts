@@ -2,7 +2,7 @@ import type { LatLng } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { TripRow } from '../../database/schema/trips';
 import { BoardingPinService } from '../../trips/boarding-pin.service';
-import { TripTransitionService } from '../../trips/trip-transition.service';
+import { TripReleaseService } from '../../trips/trip-release.service';
 import { IncidentWriterService } from './incident-writer.service';
 
 function getPickupPosition({ pickup }: TripRow): LatLng {
@@ -13,22 +13,20 @@ function getPickupPosition({ pickup }: TripRow): LatLng {
 @Injectable()
 export class TripIncidentsService implements OnModuleInit {
   constructor(
-    private readonly transitions: TripTransitionService,
+    private readonly release: TripReleaseService,
     private readonly boardingPin: BoardingPinService,
     private readonly writer: IncidentWriterService,
   ) {}
 
   onModuleInit(): void {
-    this.transitions.transitionHook.addListener(async (tx, { after: trip, change }) => {
-      const isUnsafeCancel = trip.cancelledBy === 'driver' && change.reason === 'unsafe';
-      if (!isUnsafeCancel || !trip.driver) return;
-      await this.writer.openIncident(tx, {
+    this.release.unsafeReportHook.addListener((tx, trip) =>
+      this.writer.openTripIncidentOnce(tx, {
         kind: 'unsafe',
         trip,
-        reporter: trip.driver,
+        reporter: trip.driver ?? undefined,
         position: getPickupPosition(trip),
-      });
-    });
+      }),
+    );
 
     this.boardingPin.lockHook.addListener((tx, trip) =>
       this.writer.openTripIncidentOnce(tx, {

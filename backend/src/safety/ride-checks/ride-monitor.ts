@@ -1,10 +1,16 @@
-import { getDistanceKm, MINUTE_MS, SECOND_MS, type LatLng, type RideCheckCause } from '@adey/core';
+import {
+  getDistanceKm,
+  MINUTE_MS,
+  SILENT_PHONE_MS,
+  SECOND_MS,
+  type LatLng,
+  type RideCheckCause,
+} from '@adey/core';
 import type { RideMonitorState, RideSample } from '../../database/schema/ride-checks';
 
 const LONG_STOP_MS = 8 * MINUTE_MS;
 const STOP_RADIUS_KM = 0.05;
 const OFF_ROUTE_KM = 3;
-const SILENCE_MS = 4 * MINUTE_MS;
 /** Bounds the stored state of a stationary car. */
 const STATIONARY_SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
 
@@ -100,7 +106,7 @@ export function assessRide(
   for (const sample of samples) state = addSample(state, sample, destination);
 
   const [, latest] = state.latestSamples;
-  state = { ...state, silent: nowMs - Math.max(latest.atMs, heartbeatAtMs) >= SILENCE_MS };
+  state = { ...state, silent: nowMs - Math.max(latest.atMs, heartbeatAtMs) >= SILENT_PHONE_MS };
 
   if (isOffRoute(state, destination)) {
     return {

@@ -6,6 +6,7 @@ import type { Transaction } from '../../database/database.service';
 import { TripBookingService } from '../../trips/trip-booking.service';
 import type { TripDetails } from '../../trips/trip-details';
 import { TripTransitionService, type TripTransition } from '../../trips/trip-transition.service';
+import { listAssignedDrivers } from '../../trips/trip.queries';
 import { joinSentences, SAFETY_TEXTS } from '../safety-texts';
 import { ShareLinksService } from './share-links.service';
 import { SmsQuotaService } from './sms-quota.service';
@@ -42,7 +43,7 @@ export class RiderAlertsService implements OnModuleInit {
   }
 
   private async alertRider(tx: Transaction, transition: TripTransition): Promise<void> {
-    const { riderPhone, passenger, driverId } = transition.after;
+    const { id: tripId, riderPhone, passenger, driverId } = transition.after;
     if (!riderPhone) return;
     const riderAccount = await findUserByContact(tx.db, riderPhone);
     const text = await this.composeAlert(tx, transition, (riderAccount ?? passenger).language);
@@ -50,6 +51,7 @@ export class RiderAlertsService implements OnModuleInit {
       await this.smsQuota.sendSms(tx, passenger.id, 'trip', {
         to: riderPhone,
         text,
+        tripId,
         mentionedUserId: driverId,
       });
   }
@@ -73,9 +75,11 @@ export class RiderAlertsService implements OnModuleInit {
         return before.driverId ? texts.driverRemoved : null;
       case 'no_driver':
         return texts.noDriver;
-      case 'cancelled':
+      case 'cancelled': {
         // A passenger who cancels before any text was sent tells the rider herself.
-        return after.cancelledBy === 'passenger' && !before.driverId ? null : texts.tripCancelled;
+        const wasTexted = (await listAssignedDrivers(tx.db, after.id)).length > 0;
+        return after.cancelledBy === 'passenger' && !wasTexted ? null : texts.tripCancelled;
+      }
       default:
         return null;
     }

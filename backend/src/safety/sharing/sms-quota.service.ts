@@ -52,7 +52,7 @@ export class SmsQuotaService implements OnModuleInit {
     tx: Transaction,
     userId: string,
     quota: SmsQuota,
-    sms: Pick<OutboxMessage, 'to' | 'text' | 'mentionedUserId'>,
+    sms: Omit<OutboxMessage, 'userId' | 'subject'>,
   ): Promise<boolean> {
     if (!this.adapters.sms) return false;
     await tx.db

@@ -26,6 +26,7 @@ export const incidents: typeof english = {
   emptyHint: 'SOS፣ መልስ ያላገኙ የደህንነት ጥያቄዎች፣ ምልክት ያጡ ስልኮች እና ሪፖርቶች እዚህ ይታያሉ።',
   statement: 'ሪፖርት የተደረገው',
   people: 'ሰዎች',
+  formerDriver: 'የቀድሞ ሹፌር',
   reporter: 'ያሳወቁት',
   rider: 'ተጓዥ',
   trip: 'ጉዞ',

@@ -51,6 +51,7 @@ export const operator: typeof english.operator = {
     showAll: 'ሁሉንም {{value}} ይመልከቱ',
     allClear: 'አስቸኳይ ነገር የለም',
     allClearHint: 'ማንቂያዎች እንደ አስቸኳይነታቸው እዚህ ይታያሉ።',
+    driverSilent: 'ከጉዞ በፊት ግንኙነት ጠፍቷል',
     searchFailing: 'ሹፌር አልተገኘችም · {{time}} ቀርቷል',
     preOrderUnclaimed: 'ያልተያዘ የቀጠሮ ጉዞ',
     noOffers: 'ገና ጥያቄ አልተላከም',

@@ -30,6 +30,7 @@ export const incidents = {
   emptyHint: 'SOS calls, unanswered ride checks, silent phones and reports appear here.',
   statement: 'What was reported',
   people: 'People',
+  formerDriver: 'Earlier driver',
   reporter: 'Raised this',
   rider: 'Rider',
   trip: 'Trip',

@@ -49,6 +49,7 @@ export const operator = {
     showAll: 'Show all {{value}}',
     allClear: 'Nothing needs you',
     allClearHint: 'Alerts appear here, most urgent first.',
+    driverSilent: 'No signal before pickup',
     searchFailing: 'No driver yet · {{time}} left',
     preOrderUnclaimed: 'Pre-order unclaimed',
     noOffers: 'No offer yet',

@@ -24,14 +24,15 @@ export function IncidentPeople({ incident }: IncidentPeopleProps): ReactElement 
 
   return (
     <Panel title={t('incidents.people')}>
-      {involvedPeople.map(({ userId, role, name, phone, status }) => (
-        <Row key={role} wrap gap="sm" role="group" aria-label={formatPersonName(name)}>
+      {involvedPeople.map(({ userId, role, name, phone, status, hasLeftTrip }) => (
+        <Row key={userId ?? role} wrap gap="sm" role="group" aria-label={formatPersonName(name)}>
           <View style={styles.identity}>
             <Row wrap gap="sm">
               <AppText variant="strong">{formatPersonName(name)}</AppText>
               {reporterId && userId === reporterId && (
                 <Badge tone="brand" label={t('incidents.reporter')} />
               )}
+              {hasLeftTrip && <Badge tone="neutral" label={t('incidents.formerDriver')} />}
             </Row>
             <AppText variant="caption" color="textMuted" selectable>
               {[t(role === 'rider' ? 'incidents.rider' : `common.roles.${role}`), phone]

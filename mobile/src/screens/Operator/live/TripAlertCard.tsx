@@ -2,6 +2,7 @@ import { formatStopwatch, type TripAlert } from '@adey/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
@@ -14,7 +15,12 @@ interface TripAlertCardProps extends TripAlert {
   onPress: () => void;
 }
 
-const ALERT_ICONS = { search_failing: Hourglass, pre_order_unclaimed: CalendarClock, marked: Flag };
+const ALERT_ICONS = {
+  driver_silent: WifiOff,
+  search_failing: Hourglass,
+  pre_order_unclaimed: CalendarClock,
+  marked: Flag,
+};
 
 export function TripAlertCard({ kind, trip, onPress }: TripAlertCardProps): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +29,7 @@ export function TripAlertCard({ kind, trip, onPress }: TripAlertCardProps): Reac
   const { formatTimeUntil } = useTimeFormat();
 
   function getTitle(): string {
+    if (kind === 'driver_silent') return t('operator.live.driverSilent');
     if (kind === 'search_failing' && trip.searchExpiresAt) {
       const remainingMs = Date.parse(trip.searchExpiresAt) - now.getTime();
       return t('operator.live.searchFailing', { time: formatStopwatch(remainingMs) });
