@@ -1,6 +1,6 @@
 import { DEFAULT_FARE_RATES, measureTrip, type TripPoint } from '../src';
 import { JAM_KINDS, simulateDrive, simulateParkedCar, type Drive } from './drive-simulator';
-import { addOutliers, recordDrive, sumRawKm, type Receiver } from './gps-simulator';
+import { addOutliers, createPoint, recordDrive, sumRawKm, type Receiver } from './gps-simulator';
 import { createRandom, type Random } from './random';
 
 export type ReceiverProfile = Pick<Receiver, 'intervalSeconds' | 'correlationSeconds'>;
@@ -23,26 +23,41 @@ function recordNoisyTrack(random: Random, drive: Drive, profile: ReceiverProfile
     driftMetres: random.getUniform(4, 15),
     reportsAccuracy: random.pickItem([true, true, true, false]),
   };
-  return addOutliers(random, recordDrive(random, drive, receiver));
+  const pointsBeforeOutliers = recordDrive(random, drive, receiver);
+  return { pointsBeforeOutliers, points: addOutliers(random, pointsBeforeOutliers) };
 }
 
 /** A city drive of 3–12 km with 4–15 m of drift, outliers and, in three of four, a jam. */
 export function createNoisyDrive(seed: number, profile: ReceiverProfile) {
   const random = createRandom(seed);
   const drive = simulateDrive(random, random.getUniform(3, 12), random.pickItem(JAM_KINDS));
-  return { trueKm: drive.trueKm, points: recordNoisyTrack(random, drive, profile) };
+  return { drive, ...recordNoisyTrack(random, drive, profile) };
 }
 
 /** The reading of a car parked for 20 minutes, with 4–15 m of drift and outliers. */
 export function measureParkedKm(seed: number, profile: ReceiverProfile) {
-  return measurePoints(recordNoisyTrack(createRandom(seed), simulateParkedCar(20), profile))
-    .actualKm;
+  const { points } = recordNoisyTrack(createRandom(seed), simulateParkedCar(20), profile);
+  return measurePoints(points).actualKm;
 }
 
+function getErrorPercent(km: number, { trueKm }: Drive) {
+  return (km / trueKm - 1) * 100;
+}
+
+/** `knownOutliers` and `truePositions` use the simulator's truth, to show the limits of the data. */
 export function measureErrorPercent(seed: number, profile: ReceiverProfile) {
-  const { points, trueKm } = createNoisyDrive(seed, profile);
+  const { drive, points, pointsBeforeOutliers } = createNoisyDrive(seed, profile);
+  const labelledPoints = points.map((point, index) =>
+    point === pointsBeforeOutliers[index] ? point : { ...point, accuracy: Infinity },
+  );
+  const truePoints = drive.states.flatMap((state, second) => {
+    const isSampled = second % profile.intervalSeconds === 0 || second === drive.states.length - 1;
+    return isSampled ? createPoint(state, second) : [];
+  });
   return {
-    meter: (measurePoints(points).actualKm / trueKm - 1) * 100,
-    rawSum: (sumRawKm(points) / trueKm - 1) * 100,
+    meter: getErrorPercent(measurePoints(points).actualKm, drive),
+    rawSum: getErrorPercent(sumRawKm(points), drive),
+    knownOutliers: getErrorPercent(measurePoints(labelledPoints).actualKm, drive),
+    truePositions: getErrorPercent(sumRawKm(truePoints), drive),
   };
 }

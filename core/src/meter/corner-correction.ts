@@ -8,14 +8,15 @@ interface Turn extends Waypoint {
   angle: number;
 }
 
-const MAX_PRECISE_JITTER_METRES = 1;
+const MAX_PRECISE_JITTER_METRES = 0.5;
 /** A longer step is a gap in the track, which counts as a straight line. */
 const MAX_STEP_METRES = 250;
 const RIGHT_ANGLE_TOLERANCE_RADIANS = 0.1;
 
 /** Fitted on simulated drives, for a mean error just below zero. */
-const SMOOTHING_LOSS_PER_DRIFT = 0.55;
-const MAX_SAMPLING_LOSS_RADIANS = 2;
+const SAMPLING_LOSS_PER_SPACING = 0.65;
+const SMOOTHING_LOSS_PER_DRIFT = 0.3;
+const MAX_SAMPLING_LOSS_RADIANS = 2.6;
 
 function toTurns(corners: readonly Waypoint[]): Turn[] {
   return corners.flatMap((corner, index) => {
@@ -36,18 +37,14 @@ function getRightAngleLoss(turn: Turn, nextTurn: Turn | undefined): number {
   return hypotenuse * (Math.cos(turn.angle) + Math.abs(Math.sin(turn.angle)) - 1);
 }
 
-/**
- * Sampling and smoothing both cut a corner short. Jitter lengthens it, because simplification
- * selects the waypoint that lies farthest out.
- */
-function getExpectedLoss({ angle, spacingMetres, fixCount }: Turn, noise: Noise): number {
+/** Sampling and smoothing both cut a corner short. */
+function getExpectedLoss({ angle, spacingMetres }: Turn, noise: Noise): number {
   if (spacingMetres > MAX_STEP_METRES) return 0;
   const chordShortfall = 1 - Math.cos(Math.min(Math.abs(angle), MAX_SAMPLING_LOSS_RADIANS) / 2);
   const lengthPerOutwardMetre = 2 * Math.sin(Math.abs(angle) / 2);
-  const samplingLoss = spacingMetres * chordShortfall;
+  const samplingLoss = SAMPLING_LOSS_PER_SPACING * spacingMetres * chordShortfall;
   const smoothingLoss = SMOOTHING_LOSS_PER_DRIFT * noise.driftMetres * lengthPerOutwardMetre;
-  const jitterGain = (noise.jitterMetres / Math.sqrt(fixCount)) * lengthPerOutwardMetre;
-  return samplingLoss + smoothingLoss - jitterGain;
+  return samplingLoss + smoothingLoss;
 }
 
 /**

@@ -16,7 +16,7 @@ interface Chain {
 
 /** A chain scores this for each fix, and loses 1 for each metre by which a step is too long. */
 const FIX_SCORE = 40;
-const OMITTED_FIX_SCORE = 18;
+const OMITTED_FIX_SCORE = 12;
 const MAX_SCORED_OMISSION_COUNT = 12;
 const MAX_LOOKBACK_FIX_COUNT = 300;
 

@@ -1,19 +1,35 @@
-import { getIntervalSeconds, getMedianSpeed, getSpeed, type Fix } from './fix';
+import { getIntervalSeconds, getMedianSpeed, getSpeed, getStepSpeeds, type Fix } from './fix';
+import { getAddedVelocityChange, type Run } from './run';
+import { getMean } from './statistics';
 import { getDistance } from './vector';
 
 const MAX_ACCURACY_METRES = 50;
+/** Drift alone can explain a shorter step. */
+const MIN_JUMP_METRES = 50;
 
-// Speeds are in metres per second.
+// Speeds and changes of velocity are in metres per second.
 const MAX_CAR_SPEED = 45;
 const MAIN_ROAD_SPEED = 30;
 /** Within a few sampling intervals, a standing car can reach this speed and stop again. */
-const STREET_SPEED = 12;
+export const STREET_SPEED = 12;
 
-const MAX_SAMPLING_INTERVAL_SECONDS = 20;
+const MAX_SAMPLING_INTERVAL_SECONDS = 18;
 /** Over a longer step, the speed of the neighbouring steps predicts nothing. */
 const MAX_PREDICTABLE_SECONDS = 65;
-const DETOUR_MARGIN_METRES = 50;
-const DETOUR_MARGIN_METRES_PER_SECOND = 2;
+
+// These limits are fitted on simulated drives.
+const MIN_SPIKE_SPEED_RATIO = 1.2;
+const SPIKE_DRIFT_METRES = 190;
+/** Each fix of a run may hide a real turn or stop, worth the cruise speed plus this. */
+const VELOCITY_CHANGE_PER_FIX = 4.5;
+/** A turn at a single fix mostly remains in the track without that fix. */
+const FIRST_FIX_WEIGHT = 0.5;
+const VELOCITY_CHANGE_PER_ADJACENT_SPEED = 1.5;
+const ENDPOINT_SPEED_MARGIN = 3;
+const SECONDS_TO_CRUISE_SPEED = 25;
+const MAX_SPEED_PER_CRUISE_SPEED = 1.4;
+/** Outliers come in bursts, so a fix beside a dropped one gets only this part of the tolerance. */
+const BURST_TOLERANCE_FACTOR = 0.6;
 
 /** The distance that a car near `expectedSpeed` can cover between two fixes. */
 export function getRangeMetres(from: Fix, to: Fix, expectedSpeed: number): number {
@@ -22,13 +38,9 @@ export function getRangeMetres(from: Fix, to: Fix, expectedSpeed: number): numbe
   return seconds * Math.max(expectedSpeed, minSpeed);
 }
 
-function getExcessMetres(from: Fix, to: Fix, expectedSpeed: number): number {
-  return getDistance(from, to) - getRangeMetres(from, to, expectedSpeed);
-}
-
-/** The excess that drift and acceleration can explain. */
-function getMarginMetres(from: Fix, to: Fix): number {
-  return DETOUR_MARGIN_METRES + DETOUR_MARGIN_METRES_PER_SECOND * getIntervalSeconds(from, to);
+/** Where the phone recorded nothing for `seconds`, even a standing car may have driven on. */
+function getGapSpeed(run: Run, seconds: number): number {
+  return seconds > MAX_SAMPLING_INTERVAL_SECONDS && !run.isBesideDroppedFix ? STREET_SPEED : 0;
 }
 
 export function isDuplicate(fix: Fix, previous: Fix | undefined): boolean {
@@ -43,41 +55,55 @@ export function isImpossibleJump(from: Fix, to: Fix): boolean {
   return getSpeed(from, to) > MAX_CAR_SPEED;
 }
 
-/** The track leaves for `run` and returns, much faster than the car moves before and after. */
-export function isSpike(
-  before: readonly Fix[],
-  run: readonly Fix[],
-  after: readonly Fix[],
-): boolean {
-  const [previous, first, last, next] = [before.at(-1), run[0], run.at(-1), after[0]];
+/** The track jumps to `run` and back, with more acceleration than turns, stops and drift explain. */
+export function isSpike(run: Run, cruiseSpeed: number): boolean {
+  const { before, fixes, after } = run;
+  const [previous, first, last, next] = [before.at(-1), fixes[0], fixes.at(-1), after[0]];
   if (!previous || !first || !last || !next) return false;
-  const margin = getMarginMetres(previous, next);
-  const exceedsSpeed = (speed: number): boolean => {
-    const outbound = getExcessMetres(previous, first, speed);
-    const inbound = getExcessMetres(last, next, speed);
-    const hasTwoJumps = run.length === 1 || Math.min(outbound, inbound) > margin / 4;
-    return hasTwoJumps && outbound + inbound > margin;
-  };
-  return (
-    exceedsSpeed(run.length > 1 ? STREET_SPEED : 0) &&
-    exceedsSpeed(getSpeed(previous, next)) &&
-    exceedsSpeed((getMedianSpeed(before) + getMedianSpeed(after)) / 2)
+  const jumpMetres = Math.max(getDistance(previous, first), getDistance(last, next));
+  const stepSeconds = [getIntervalSeconds(previous, first), getIntervalSeconds(last, next)];
+  const [minSeconds, maxSeconds] = [Math.min(...stepSeconds), Math.max(...stepSeconds)];
+  if (jumpMetres < MIN_JUMP_METRES || minSeconds > MAX_PREDICTABLE_SECONDS) return false;
+
+  const adjacentSpeeds = [...getStepSpeeds(before.slice(-2)), ...getStepSpeeds(after.slice(0, 2))];
+  const adjacentSpeed = adjacentSpeeds.length > 0 ? getMean(adjacentSpeeds) : cruiseSpeed;
+  const expectedSpeed = Math.max(
+    adjacentSpeed,
+    getSpeed(previous, next),
+    getGapSpeed(run, maxSeconds),
   );
+  const jumpSpeed = Math.max(getSpeed(previous, first), getSpeed(last, next));
+  if (jumpSpeed <= MIN_SPIKE_SPEED_RATIO * expectedSpeed) return false;
+
+  const tolerance =
+    SPIKE_DRIFT_METRES / minSeconds +
+    VELOCITY_CHANGE_PER_ADJACENT_SPEED * adjacentSpeed +
+    (VELOCITY_CHANGE_PER_FIX + cruiseSpeed) * (FIRST_FIX_WEIGHT + fixes.length - 1);
+  const isInBurst = run.isBesideDroppedFix && fixes.length === 1;
+  return getAddedVelocityChange(run) > (isInBurst ? BURST_TOLERANCE_FACTOR : 1) * tolerance;
 }
 
-/**
- * The track opens with `run` and then jumps to `after`, much faster than the car moves there.
- * For the end of a track, pass both in reverse order.
- */
-export function isDisplacedEndpoint(run: readonly Fix[], after: readonly Fix[]): boolean {
-  const [last, next, afterNext] = [run.at(-1), after[0], after[1]];
-  if (!last || !next || !afterNext) return false;
-  const isOneInterval =
-    run.length === 1 && getIntervalSeconds(last, next) <= MAX_SAMPLING_INTERVAL_SECONDS;
-  const speed = Math.max(
-    isOneInterval ? 0 : STREET_SPEED,
-    getSpeed(next, afterNext),
-    getMedianSpeed(after),
+/** `run` opens or closes the track, and the step to the rest is much faster than the car there. */
+export function isDisplacedEndpoint(run: Run, cruiseSpeed: number): boolean {
+  const { before, fixes, after } = run;
+  if (before.length > 0 && after.length > 0) return false;
+  const innermost = after.length > 0 ? fixes.at(-1) : fixes[0];
+  const neighbours = after.length > 0 ? after : [...before].reverse();
+  const [nearest, secondNearest] = neighbours;
+  if (!innermost || !nearest || !secondNearest) return false;
+
+  const seconds = getIntervalSeconds(innermost, nearest);
+  const reachableSpeed = (cruiseSpeed * seconds * fixes.length) / SECONDS_TO_CRUISE_SPEED;
+  const expectedSpeed = Math.max(
+    getGapSpeed(run, seconds),
+    Math.min(reachableSpeed, MAX_SPEED_PER_CRUISE_SPEED * cruiseSpeed),
+    getSpeed(nearest, secondNearest),
+    getMedianSpeed(neighbours),
   );
-  return getExcessMetres(last, next, speed) > getMarginMetres(last, next);
+  const excessMetres =
+    getDistance(innermost, nearest) - getRangeMetres(innermost, nearest, expectedSpeed);
+  const marginSeconds = run.isBesideDroppedFix
+    ? Math.min(seconds, MAX_SAMPLING_INTERVAL_SECONDS)
+    : seconds;
+  return excessMetres > MIN_JUMP_METRES + ENDPOINT_SPEED_MARGIN * marginSeconds;
 }

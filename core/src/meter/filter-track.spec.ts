@@ -31,6 +31,18 @@ describe('filterTrack', () => {
     expect(filterTrack(points)).toEqual(TRACK.filter((_, index) => !isDisplaced(index)));
   });
 
+  it.each([
+    { name: 'in the middle', nearIndex: 20, farIndex: 21 },
+    { name: 'at the start', nearIndex: 0, farIndex: 1 },
+    { name: 'at the end', nearIndex: 39, farIndex: 38 },
+  ])('drops a near outlier beside a far one $name of a stop', ({ nearIndex, farIndex }) => {
+    const stop = Array.from({ length: 40 }, (_, index) => createPoint({ x: 0, y: 0 }, index * 15));
+    const points = [...stop];
+    points[nearIndex] = displacePoint(stop[nearIndex]!, 200, 0);
+    points[farIndex] = displacePoint(stop[farIndex]!, 0, 2000);
+    expect(filterTrack(points)).toEqual(stop.filter((point) => points.includes(point)));
+  });
+
   it('keeps a drive at 120 km/h', () => {
     const points = TRACK.map((_, index) => createPoint({ x: index * 167, y: 0 }, index * 5));
     expect(filterTrack(points)).toEqual(points);

@@ -1,57 +1,52 @@
 import type { TripPoint } from '../trips';
-import { hasPoorAccuracy, isDisplacedEndpoint, isDuplicate, isSpike } from './drop-reasons';
 import { selectDrivableChain } from './drivable-chain';
-import { toSortedFixes, type Fix } from './fix';
+import { hasPoorAccuracy, isDisplacedEndpoint, isDuplicate, isSpike } from './drop-reasons';
+import { getStepSpeeds, toSortedFixes, type Fix } from './fix';
+import { getAddedVelocityChange, listRuns, type Run } from './run';
+import { getMedian } from './statistics';
 
-const MAX_RUN_LENGTH = 3;
-/** The fixes on each side of a run that give the car's speed there. */
-const CONTEXT_FIX_COUNT = 4;
+/** A run of three outliers spoils four steps, which is a minority of these. */
+const CRUISE_STEP_COUNT = 9;
+const MAX_CRUISE_SPEED = 12;
+const MAX_PASS_COUNT = 6;
 
-/** Outliers must be a minority, or the true track would look like the detour. */
-function getMaxRunLength(fixes: readonly Fix[]): number {
-  return Math.min(MAX_RUN_LENGTH, Math.floor((fixes.length - 1) / 2));
-}
-
-function dropSpikesOfLength(fixes: readonly Fix[], runLength: number): Fix[] {
-  const kept: Fix[] = [];
-  let resumeIndex = 0;
-  fixes.forEach((fix, index) => {
-    if (index < resumeIndex) return;
-    const endIndex = index + runLength;
-    const before = kept.slice(-CONTEXT_FIX_COUNT);
-    const after = fixes.slice(endIndex, endIndex + CONTEXT_FIX_COUNT);
-    if (isSpike(before, fixes.slice(index, endIndex), after)) resumeIndex = endIndex;
-    else kept.push(fix);
-  });
-  return kept;
-}
-
-/** Shortest first, so that the good fixes between two spikes are never taken for a third. */
-function dropSpikes(fixes: readonly Fix[]): readonly Fix[] {
-  let kept = fixes;
-  for (let runLength = 1; runLength <= getMaxRunLength(kept); runLength++) {
-    kept = dropSpikesOfLength(kept, runLength);
+/** The highest speed that the car sustains, in m/s. It is near 0 for a parked car. */
+function getCruiseSpeed(fixes: readonly Fix[]): number {
+  const speeds = getStepSpeeds(fixes);
+  let maxSpeed = 0;
+  for (let index = 0; index <= Math.max(0, speeds.length - CRUISE_STEP_COUNT); index++) {
+    maxSpeed = Math.max(maxSpeed, getMedian(speeds.slice(index, index + CRUISE_STEP_COUNT)));
   }
-  return kept;
+  return Math.min(maxSpeed, MAX_CRUISE_SPEED);
 }
 
-function dropDisplacedStart(fixes: readonly Fix[]): Fix[] {
-  for (let index = getMaxRunLength(fixes); index > 0; index--) {
-    const after = fixes.slice(index, index + CONTEXT_FIX_COUNT);
-    if (isDisplacedEndpoint(fixes.slice(0, index), after)) return fixes.slice(index);
+function getSeverity(run: Run): number {
+  return getAddedVelocityChange(run) / Math.sqrt(run.fixes.length);
+}
+
+/** An outlier makes its neighbours look wrong too, so only the most severe nearby run is taken. */
+function findOutliers(runs: readonly Run[], cruiseSpeed: number): Set<Fix> {
+  const candidates = runs
+    .filter((run) => isSpike(run, cruiseSpeed) || isDisplacedEndpoint(run, cruiseSpeed))
+    .sort((left, right) => getSeverity(right) - getSeverity(left));
+  const outliers = new Set<Fix>();
+  for (const { before, fixes, after } of candidates) {
+    if ([...before, ...fixes, ...after].some((fix) => outliers.has(fix))) continue;
+    for (const fix of fixes) outliers.add(fix);
   }
-  return [...fixes];
-}
-
-function dropDisplacedEndpoints(fixes: readonly Fix[]): Fix[] {
-  return dropDisplacedStart(dropDisplacedStart(fixes).reverse()).reverse();
+  return outliers;
 }
 
 export function selectFixes(recordedFixes: readonly Fix[]): Fix[] {
-  const fixes = recordedFixes.filter(
-    (fix, index) => !isDuplicate(fix, recordedFixes[index - 1]) && !hasPoorAccuracy(fix),
-  );
-  return dropDisplacedEndpoints(dropSpikes(selectDrivableChain(fixes)));
+  const fixes = recordedFixes.filter((fix, index) => !isDuplicate(fix, recordedFixes[index - 1]));
+  let keptFixes = selectDrivableChain(fixes.filter((fix) => !hasPoorAccuracy(fix)));
+  const cruiseSpeed = getCruiseSpeed(keptFixes);
+  for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
+    const outliers = findOutliers(listRuns(keptFixes, fixes), cruiseSpeed);
+    if (outliers.size === 0) break;
+    keptFixes = keptFixes.filter((fix) => !outliers.has(fix));
+  }
+  return keptFixes;
 }
 
 /** The points worth drawing, in time order. */

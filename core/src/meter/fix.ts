@@ -1,7 +1,7 @@
 import { getKmPerLngDegree, KM_PER_DEGREE } from '../geo';
 import { SECOND_MS } from '../time';
 import type { TripPoint } from '../trips';
-import { getMedian } from './statistics';
+import { getMedian, mapAdjacentPairs } from './statistics';
 import { getDistance, type Vector } from './vector';
 
 export const METRES_PER_KM = 1000;
@@ -21,8 +21,13 @@ export function getSpeed(from: Fix, to: Fix): number {
   return getDistance(from, to) / getIntervalSeconds(from, to);
 }
 
+export function getVelocity(from: Fix, to: Fix): Vector {
+  const seconds = to.seconds - from.seconds;
+  return { x: (to.x - from.x) / seconds, y: (to.y - from.y) / seconds };
+}
+
 export function getStepSpeeds(fixes: readonly Fix[]): number[] {
-  return fixes.slice(1).map((fix, index) => getSpeed(fixes[index] ?? fix, fix));
+  return mapAdjacentPairs(fixes, getSpeed);
 }
 
 export function getMedianSpeed(fixes: readonly Fix[]): number {

@@ -1,5 +1,11 @@
 import { simulateParkedCar } from '../../test/drive-simulator';
-import { createPoint, displacePoint, recordDrive, START_TIME } from '../../test/gps-simulator';
+import {
+  createPoint,
+  displacePoint,
+  recordDrive,
+  sumRawKm,
+  START_TIME,
+} from '../../test/gps-simulator';
 import {
   createNoisyDrive,
   measureErrorPercent,
@@ -12,6 +18,7 @@ import { DEFAULT_FARE_RATES } from '../fare';
 import { addMs, SECOND_MS } from '../time';
 import type { TripPoint } from '../trips';
 import { measureTrip } from './measure-trip';
+import { getMedian } from './statistics';
 
 /** Six legs of 1 km, with a right angle after each. */
 const STAIRCASE_ROUTE: Route = [0, 1, 2, 3, 4, 5, 6].map((index) => ({
@@ -66,6 +73,11 @@ describe('a clean track of 6 km in 14 minutes', () => {
     expect(measureTripOf(createSteadyTrack(route, 3)).actualKm).toBe(6);
   });
 
+  it('counts a drive there and back between two stops, with points 30 s apart', () => {
+    const points = [0, 0, 300, 0, 0].map((x, index) => createPoint({ x, y: 0 }, index * 30));
+    expect(measurePoints(points).actualKm).toBe(0.6);
+  });
+
   it('counts a gap as a straight line', () => {
     const points = createSteadyTrack(STAIRCASE_ROUTE, 169);
     points.splice(1, 55);
@@ -104,13 +116,45 @@ describe('without a usable track', () => {
     ['no points', []],
     ['one point', track.slice(0, 1)],
     ['only the first minute', track.slice(0, 13)],
+    [
+      'poor fixes in the last 6 of 14 minutes',
+      track.map((point, index) => (index > 96 ? { ...point, accuracy: 300 } : point)),
+    ],
     ['only poor fixes', createSteadyTrack(STRAIGHT_ROUTE, 169, 300)],
   ])('bills the estimated distance for %s', (_description, points) => {
     expect(measureTripOf(points)).toMatchObject({ actualKm: 7, fare: 183, hasUsableTrack: false });
   });
 });
 
+it('measures a track that misses less than 5 minutes of a short trip', () => {
+  const firstTenMinutes = createSteadyTrack(STRAIGHT_ROUTE, 169).slice(0, 121);
+  expect(measureTripOf(firstTenMinutes)).toMatchObject({ actualKm: 4.29, hasUsableTrack: true });
+});
+
 describe('a standing car', () => {
+  const recordParkedCar = (seed: number, correlationSeconds: number) =>
+    recordDrive(createRandom(seed), simulateParkedCar(20), {
+      intervalSeconds: 15,
+      driftMetres: 15,
+      correlationSeconds,
+      reportsAccuracy: false,
+    });
+
+  it('adds nothing when slow drift of 15 m claims an accuracy of 3 m', () => {
+    const distances = createSeeds(12).map((seed) => {
+      const points = recordParkedCar(seed, 120).map((point) => ({ ...point, accuracy: 3 }));
+      return measurePoints(points).actualKm;
+    });
+    expect(distances).toEqual(Array(12).fill(0));
+  });
+
+  it('adds nothing when three fixes stray by a drivable 110 m', () => {
+    const points = recordParkedCar(1, 20).map((point, index) =>
+      index >= 40 && index < 43 ? displacePoint(point, 110, 0) : point,
+    );
+    expect(measurePoints(points).actualKm).toBe(0);
+  });
+
   it.each([0, 20, 120])(
     'adds nothing in 20 minutes of drift with a time constant of %i s',
     (correlationSeconds) => {
@@ -138,6 +182,32 @@ describe('a standing car', () => {
   });
 });
 
+it('does not overcharge a crawl at 3 km/h whose drift claims an accuracy of 3 m', () => {
+  const states = Array.from({ length: 1801 }, (_, second) => ({ x: second / 1.2, y: 0 }));
+  const receiver = {
+    intervalSeconds: 15,
+    driftMetres: 12,
+    correlationSeconds: 60,
+    reportsAccuracy: false,
+  };
+  const distances = createSeeds(12).map((seed) => {
+    const points = recordDrive(createRandom(seed), { states, trueKm: 1.5 }, receiver);
+    return measurePoints(points.map((point) => ({ ...point, accuracy: 3 }))).actualKm;
+  });
+  expect(Math.abs(getMedian(distances) / 1.5 - 1)).toBeLessThan(0.03);
+});
+
+it('does not take slow loops on a precise track for drift', () => {
+  const street = createSteadyTrack(STRAIGHT_ROUTE, 169);
+  const loops = Array.from({ length: 48 }, (_, index) => {
+    const angle = (index + 1) * 0.6;
+    const position = { x: 6000 + 35 * Math.sin(angle), y: 35 - 35 * Math.cos(angle) };
+    return createPoint(position, 845 + index * 5);
+  });
+  const points = [...street, ...loops];
+  expect(measurePoints(points).actualKm).toBeCloseTo(sumRawKm(points), 1);
+});
+
 describe.each([0, 20, 120])(
   'city drives with outliers and a drift time constant of %i s',
   (correlationSeconds) => {
@@ -151,7 +221,7 @@ describe.each([0, 20, 120])(
 
     it.each([
       { intervalSeconds: 5, minAccurateCount: 38 },
-      { intervalSeconds: 15, minAccurateCount: 32 },
+      { intervalSeconds: 15, minAccurateCount: 36 },
     ])(
       'measures $minAccurateCount of 40 within 3% at $intervalSeconds s, where a raw sum fails',
       ({ intervalSeconds, minAccurateCount }) => {

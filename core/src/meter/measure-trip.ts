@@ -24,7 +24,7 @@ export interface MeterReading {
 
 /** The server clamps the time of a tap, but not that of the point recorded with it. */
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
-const MIN_COVERED_FRACTION = 0.2;
+const MIN_COVERED_FRACTION = 0.8;
 const TOLERATED_UNCOVERED_MS = 5 * MINUTE_MS;
 
 function isOutsideTrip(point: TripPoint, startedAt: Date, endedAt: Date): boolean {
@@ -32,7 +32,7 @@ function isOutsideTrip(point: TripPoint, startedAt: Date, endedAt: Date): boolea
   return time < addMs(startedAt, -CLOCK_TOLERANCE_MS) || time > addMs(endedAt, CLOCK_TOLERANCE_MS);
 }
 
-/** False when the phone recorded only a small part of the trip, for example before it died. */
+/** False when the phone missed much of the trip's start or end, for example because it died. */
 function isTrackUsable(fixes: readonly Fix[], durationMs: number): boolean {
   const [first, last] = [fixes[0], fixes.at(-1)];
   if (!first || !last || first === last) return false;
