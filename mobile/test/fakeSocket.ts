@@ -24,6 +24,8 @@ export class FakeSocket {
     return {
       isConnected: () => this.state !== 'disconnected',
       sendPosition: (position, timeoutMs) => this.receivePosition(position, timeoutMs),
+      sendUnacknowledgedPosition: (position) =>
+        void this.receivePosition(position, 0).catch(() => {}),
       reconnect: () => void (this.reconnectCount += 1),
       close: () => void (this.options = null),
     };

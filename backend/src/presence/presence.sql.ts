@@ -7,12 +7,14 @@ export function getFreshSince(now: Date): Date {
   return addMs(now, -PRESENCE_MAX_AGE_MS);
 }
 
+// The subqueries hide these values from the planner, which would otherwise plan every call anew.
+
 /** Takes the placeholder `freshSince`. */
 export const IS_DRIVER_FREE = sql`${driverPresence.online} and not ${driverPresence.busy}
-  and ${driverPresence.updatedAt} >= ${sql.placeholder('freshSince')}`;
+  and ${driverPresence.updatedAt} >= (select ${sql.placeholder('freshSince')}::timestamptz)`;
 
 /** Takes the placeholder `cells`. */
-export const IS_DRIVER_IN_CELLS = sql`${driverPresence.gridCell} = any(${sql.placeholder('cells')})`;
+export const IS_DRIVER_IN_CELLS = sql`${driverPresence.gridCell} = any((select ${sql.placeholder('cells')}::int[])::int[])`;
 
 /** The SQL form of core's `getDistanceKm`, measured from the driver's position. */
 export function buildDriverDistanceKm(lat: SQLWrapper, lng: SQLWrapper): SQL<number> {

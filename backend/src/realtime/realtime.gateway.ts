@@ -92,6 +92,7 @@ export class RealtimeGateway implements OnModuleInit, BeforeApplicationShutdown 
     // Sockets are long-lived and many. Socket.IO's memory guide advises dropping the request.
     socket.data = { sessionId, role: user.role };
     Object.assign(socket.conn, { request: null });
+    Object.assign(socket.handshake, { headers: {}, auth: {} });
     void socket.join(getSocketRooms(user, sessionId));
     this.realtime.connectionHook.callListeners(socket, user).catch((error: unknown) => {
       this.logger.error({ err: error }, 'A connection listener failed');

@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 export const FOREGROUND_HEARTBEAT_MS = 5 * SECOND_MS;
 export const BACKGROUND_HEARTBEAT_MS = 15 * SECOND_MS;
+/** How often a driver without a trip asks for a position to be acknowledged. */
+export const IDLE_ACKNOWLEDGEMENT_INTERVAL_MS = 15 * SECOND_MS;
 export const PRESENCE_MAX_AGE_MS = 60 * SECOND_MS;
 export const MAX_NEARBY_CARS = 8;
 

@@ -42,6 +42,7 @@ export const createServerSocket: SocketFactory = ({ url, token, ...handlers }) =
         };
         socket.timeout(timeoutMs).emit('position', position, handleReply);
       }),
+    sendUnacknowledgedPosition: (position) => void socket.emit('position', position),
     reconnect: () => {
       socket.disconnect().connect();
       clearTimeout(retryTimer);

@@ -19,6 +19,7 @@ export interface AppSocket {
   isConnected: () => boolean;
   /** Rejects when no acknowledgement arrives within `timeoutMs`. */
   sendPosition: (position: Position, timeoutMs: number) => Promise<PositionReceipt>;
+  sendUnacknowledgedPosition: (position: Position) => void;
   /** Discards the current connection and opens a new one without a delay. */
   reconnect: () => void;
   close: () => void;

@@ -1,6 +1,7 @@
 import {
   BACKGROUND_HEARTBEAT_MS,
   FOREGROUND_HEARTBEAT_MS,
+  IDLE_ACKNOWLEDGEMENT_INTERVAL_MS,
   PRESENCE_MAX_AGE_MS,
   SECOND_MS,
 } from '@adey/core';
@@ -29,6 +30,7 @@ const JITTER_RATIO = 0.85;
 
 const INITIAL_STATE = {
   heartbeatAtMs: 0,
+  acknowledgedAtMs: 0,
   uploadAtMs: 0,
   hasHeartbeatFailed: false,
   /** The time of the previous report, if the app was then in the background. */
@@ -80,7 +82,11 @@ async function sendHeartbeatIfDue(nowMs: number): Promise<void> {
   const intervalMs = isAppInForeground() ? FOREGROUND_HEARTBEAT_MS : BACKGROUND_HEARTBEAT_MS;
   if (!fix || !isDriverOnDuty() || !isDue(state.heartbeatAtMs, nowMs, intervalMs)) return;
   state.heartbeatAtMs = nowMs;
-  state.hasHeartbeatFailed = !(await sendHeartbeat(fix));
+  const needsAcknowledgement =
+    hasLiveTrip() || isDue(state.acknowledgedAtMs, nowMs, IDLE_ACKNOWLEDGEMENT_INTERVAL_MS);
+  const result = await sendHeartbeat(fix, needsAcknowledgement);
+  state.hasHeartbeatFailed = result === 'failed';
+  if (result === 'acknowledged') state.acknowledgedAtMs = nowMs;
 }
 
 async function uploadQueueIfDue(nowMs: number): Promise<void> {
@@ -105,6 +111,7 @@ export async function sendDueReports(): Promise<void> {
 
 function sendReportsNow(): void {
   state.heartbeatAtMs = 0;
+  state.acknowledgedAtMs = 0;
   state.uploadAtMs = 0;
   void sendDueReports();
 }

@@ -40,8 +40,19 @@ async function sendOverHttp(position: Position): Promise<boolean> {
   return true;
 }
 
-/** Resolves to whether the server received the position. */
-export async function sendHeartbeat({ lat, lng, heading }: Position): Promise<boolean> {
+type HeartbeatResult = 'acknowledged' | 'sent' | 'failed';
+
+/** An acknowledgement doubles a position's cost to the server, so the caller asks only as needed. */
+export async function sendHeartbeat(
+  { lat, lng, heading }: Position,
+  needsAcknowledgement: boolean,
+): Promise<HeartbeatResult> {
   const position = { lat, lng, heading };
-  return (await sendOverSocket(position)) || sendOverHttp(position);
+  const socket = getSocket();
+  if (!needsAcknowledgement && socket?.isConnected()) {
+    socket.sendUnacknowledgedPosition(position);
+    return 'sent';
+  }
+  if (await sendOverSocket(position)) return 'acknowledged';
+  return (await sendOverHttp(position)) ? 'sent' : 'failed';
 }
