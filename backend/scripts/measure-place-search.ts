@@ -6,6 +6,7 @@ import { PlaceCatalog } from '../src/places/place-catalog';
 import { PlacesService } from '../src/places/places.service';
 import { HELD_OUT_QUERIES } from '../test/places/held-out-queries';
 import { TUNING_QUERIES } from '../test/places/tuning-queries';
+import { getPercentile } from './support/statistics';
 
 const LARGE_PLACE_COUNT = 10_000;
 const RUNS_PER_QUERY = 9;
@@ -43,11 +44,6 @@ function* generateBusinesses(): Generator<CatalogPlace> {
       }
     }
   }
-}
-
-function getPercentile(values: number[], fraction: number): number {
-  const sortedValues = values.toSorted((first, second) => first - second);
-  return sortedValues[Math.ceil(fraction * values.length) - 1] ?? NaN;
 }
 
 function measureSearch(catalog: PlaceCatalog): object {

@@ -9,6 +9,7 @@ export class FakeSocket {
   /** The positions that reached the server. */
   readonly positions: Position[] = [];
   reconnectCount = 0;
+  acknowledgementRequestCount = 0;
   /** The options of the app's open socket, or null when it has none. */
   options: SocketOptions | null = null;
   private state: FakeSocketState = 'connected';
@@ -23,7 +24,10 @@ export class FakeSocket {
     if (this.state === 'connected') void Promise.resolve().then(options.onConnect);
     return {
       isConnected: () => this.state !== 'disconnected',
-      sendPosition: (position, timeoutMs) => this.receivePosition(position, timeoutMs),
+      sendPosition: (position, timeoutMs) => {
+        this.acknowledgementRequestCount += 1;
+        return this.receivePosition(position, timeoutMs);
+      },
       sendUnacknowledgedPosition: (position) =>
         void this.receivePosition(position, 0).catch(() => {}),
       reconnect: () => void (this.reconnectCount += 1),
