@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { NextFunction, Request, Response } from 'express';
 import { AppModule } from './app.module';
 import type { Adapters } from './common/adapters';
+import { HttpAdapter } from './common/http-adapter';
 import { JsonLogger } from './common/json-logger';
 import { serveOpenApi } from './common/openapi';
 import { Refusal } from './common/refusal';
@@ -39,6 +40,7 @@ export async function createServer(
   await migrateDatabase(settings.databaseUrl);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(settings, adapters),
+    new HttpAdapter(),
     { logger: new JsonLogger(settings, adapters), bodyParser: false, abortOnError: false },
   );
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;

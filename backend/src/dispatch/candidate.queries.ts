@@ -81,20 +81,6 @@ const findCandidateQuery = definePreparedQuery('find_nearest_candidate', (db) =>
     .limit(1),
 );
 
-const listWaitingSearchesQuery = definePreparedQuery('list_waiting_searches', (db) =>
-  db
-    .select({ id: trips.id })
-    .from(trips)
-    .where(
-      and(
-        isNotNull(trips.searchExpiresAt),
-        sql`not exists (
-          select from ${tripOffers} where ${IS_PENDING_OFFER} and ${tripOffers.tripId} = ${trips.id}
-        )`,
-      ),
-    ),
-);
-
 const findMatchableSearchQuery = definePreparedQuery('find_matchable_search', (db) =>
   db
     .select({ id: trips.id })
@@ -127,12 +113,6 @@ export async function findNearestCandidate(
     if (candidate) return candidate;
   }
   return undefined;
-}
-
-/** Returns the ids of the searches that have no pending offer. */
-export async function listWaitingSearchIds(db: Executor): Promise<string[]> {
-  const searches = await listWaitingSearchesQuery(db).execute();
-  return searches.map(({ id }) => id);
 }
 
 /** Returns the oldest search among `tripIds` that has a driver to be offered to. */

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
 import { SWEEP_INTERVAL_MS, SweeperService } from '../common/sweeper.service';
 import { DatabaseService } from '../database/database.service';
@@ -7,21 +7,20 @@ import { definePreparedQuery } from '../database/prepared-query';
 import { tripOffers } from '../database/schema/offers';
 import { trips } from '../database/schema/trips';
 import { tryLockTrip } from '../trips/trip.queries';
-import { findMatchableSearch, listWaitingSearchIds } from './candidate.queries';
+import { findMatchableSearch } from './candidate.queries';
 import { DispatchService } from './dispatch.service';
 import { IS_PENDING_OFFER } from './offer.queries';
 
-const listOverdueSearchesQuery = definePreparedQuery('list_overdue_searches', (db) =>
+const listSearchesQuery = definePreparedQuery('list_searches', (db) =>
   db
-    .select({ id: trips.id })
+    .select({
+      id: trips.id,
+      offerId: tripOffers.id,
+      isOverdue: sql<boolean>`least(${trips.searchExpiresAt}, ${tripOffers.expiresAt}) <= ${sql.placeholder('now')}`,
+    })
     .from(trips)
-    .where(sql`${trips.searchExpiresAt} <= ${sql.placeholder('now')}`)
-    .union(
-      db
-        .select({ id: tripOffers.tripId })
-        .from(tripOffers)
-        .where(sql`${IS_PENDING_OFFER} and ${tripOffers.expiresAt} <= ${sql.placeholder('now')}`),
-    ),
+    .leftJoin(tripOffers, sql`${IS_PENDING_OFFER} and ${tripOffers.tripId} = ${trips.id}`)
+    .where(isNotNull(trips.searchExpiresAt)),
 );
 
 /** Acts on offer and search deadlines, and on drivers who came online, free or into range. */
@@ -36,26 +35,21 @@ export class DispatchSweepService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'advance-overdue-searches',
+      name: 'advance-searches',
       intervalMs: SWEEP_INTERVAL_MS,
-      run: () => this.advanceOverdueSearches(),
-    });
-    this.sweeper.registerTask({
-      name: 'match-waiting-searches',
-      intervalMs: SWEEP_INTERVAL_MS,
-      run: () => this.matchWaitingSearches(),
+      run: () => this.sweepSearches(),
     });
   }
 
-  private async advanceOverdueSearches(): Promise<void> {
-    await this.advanceSearches(
-      await listOverdueSearchesQuery(this.database.db).execute({ now: this.clock.now() }),
-    );
+  private async sweepSearches(): Promise<void> {
+    const searches = await listSearchesQuery(this.database.db).execute({ now: this.clock.now() });
+    await this.advanceSearches(searches.filter(({ isOverdue }) => isOverdue));
+    const waitingSearches = searches.filter(({ isOverdue, offerId }) => !isOverdue && !offerId);
+    await this.matchWaitingSearches(new Set(waitingSearches.map(({ id }) => id)));
   }
 
   /** Queries again after each offer, so that one free driver costs one round, not one per search. */
-  private async matchWaitingSearches(): Promise<void> {
-    const waitingIds = new Set(await listWaitingSearchIds(this.database.db));
+  private async matchWaitingSearches(waitingIds: Set<string>): Promise<void> {
     while (waitingIds.size > 0) {
       const search = await findMatchableSearch(this.database.db, [...waitingIds], this.clock.now());
       if (!search) return;

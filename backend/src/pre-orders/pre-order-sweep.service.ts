@@ -2,12 +2,13 @@ import {
   addMs,
   isDueForMatching,
   PRE_ORDER_MATCHING_LEAD_MS,
+  SECOND_MS,
   UNCLAIMED_NOTICE_LEAD_MS,
 } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
-import { SWEEP_INTERVAL_MS, SweeperService } from '../common/sweeper.service';
+import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
 import { trips } from '../database/schema/trips';
@@ -45,7 +46,7 @@ export class PreOrderSweepService implements OnModuleInit {
   onModuleInit(): void {
     this.sweeper.registerTask({
       name: 'advance-pre-orders',
-      intervalMs: SWEEP_INTERVAL_MS,
+      intervalMs: SECOND_MS,
       run: () => this.advanceDuePreOrders(),
     });
   }
