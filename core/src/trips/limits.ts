@@ -16,6 +16,8 @@ export const MAX_CONSECUTIVE_EXPIRED_OFFERS = 3;
 export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
 export const MAX_NOTE_LENGTH = 140;
 export const MAX_STATUS_REASON_LENGTH = 300;
+/** Points are batched, because a request costs the driver and the server far more than a point. */
+export const POINT_UPLOAD_INTERVAL_MS = 15 * SECOND_MS;
 export const MAX_POINTS_PER_BATCH = 500;
 export const MAX_POINTS_PER_TRIP = 20_000;
 export const TRACK_RETENTION_MS = 90 * DAY_MS;

@@ -2,6 +2,7 @@ import {
   BACKGROUND_HEARTBEAT_MS,
   FOREGROUND_HEARTBEAT_MS,
   IDLE_ACKNOWLEDGEMENT_INTERVAL_MS,
+  POINT_UPLOAD_INTERVAL_MS,
   PRESENCE_MAX_AGE_MS,
   SECOND_MS,
 } from '@adey/core';
@@ -22,8 +23,6 @@ import { onTripChange, useTripStore } from './tripStore';
 
 const TICK_INTERVAL_MS = SECOND_MS;
 const POINT_INTERVAL_MS = FOREGROUND_HEARTBEAT_MS;
-/** Points are batched, because a request's headers cost several times more than a point. */
-const POINT_UPLOAD_INTERVAL_MS = 15 * SECOND_MS;
 const TAP_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 /** A fix or timer that comes slightly early counts, or it would wait a whole further interval. */
 const JITTER_RATIO = 0.85;
