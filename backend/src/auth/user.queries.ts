@@ -1,8 +1,17 @@
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
+import { definePreparedQuery } from '../database/prepared-query';
 import { IS_LIVE_WITH_DRIVER, trips } from '../database/schema/trips';
 import { users, type UserRow } from '../database/schema/users';
+
+const lockUserQuery = definePreparedQuery('lock_user', (db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
 
 export function createSuspendedRefusal(): Refusal {
   return new Refusal('suspended', 'The account is suspended');
@@ -13,9 +22,15 @@ export async function findUserByContact(db: Executor, contact: string): Promise<
   return user ?? null;
 }
 
+/** Locks a user's row, whatever its status. */
+export async function lockUserRow(tx: Transaction, userId: string): Promise<UserRow | undefined> {
+  const [user] = await lockUserQuery(tx.db).execute({ userId });
+  return user;
+}
+
 /** Locks an account's row. Refuses with `not_found` when it is unknown or deleted. */
 export async function lockUser(tx: Transaction, userId: string): Promise<UserRow> {
-  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const user = await lockUserRow(tx, userId);
   if (!user || user.status === 'deleted') throw new Refusal('not_found', 'No such user');
   return user;
 }

@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import type { DatabaseError } from 'pg';
 
 const DEADLOCK_SQLSTATE = '40P01';
 // SQLSTATEs for a failed connection, exhausted resources and a shutdown, then socket error codes.
@@ -8,12 +9,16 @@ const UNAVAILABLE_CODE =
 const UNAVAILABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|Cannot use a pool after)|is not queryable$/;
 
-function getDriverError(error: unknown): { code?: string; message?: string; severity?: string } {
+function getDriverError(error: unknown): Partial<DatabaseError> {
   return Object(error instanceof DrizzleQueryError ? error.cause : error);
 }
 
 export function isDeadlock(error: unknown): boolean {
   return getDriverError(error).code === DEADLOCK_SQLSTATE;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return getDriverError(error).constraint === constraintName;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -8,6 +8,7 @@ import {
   type Trip,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
+import { lockUserRow } from '../auth/user.queries';
 import { Clock } from '../common/clock';
 import { Hook } from '../common/hook';
 import { Refusal } from '../common/refusal';
@@ -25,7 +26,7 @@ import type { TripDetails } from './trip-details';
 import { TripPublisherService } from './trip-publisher.service';
 import { loadTripView } from './trip-view-loader';
 import { recordBooking } from './trip-writes';
-import { getOwnTrip, lockUserStatus } from './trip.queries';
+import { getOwnTrip } from './trip.queries';
 import { toTripView } from './trip.view';
 import type { CreateTripDto } from './trips.dto';
 
@@ -61,7 +62,7 @@ const insertTripQuery = definePreparedQuery('insert_trip', (db) =>
 
 /** The lock orders a booking against her other bookings, her suspension and her deletion. */
 async function lockActiveBooker(tx: Transaction, userId: string): Promise<void> {
-  const status = await lockUserStatus(tx, userId);
+  const status = (await lockUserRow(tx, userId))?.status;
   if (status === 'suspended') throw new Refusal('suspended', `User ${userId} is suspended`);
   if (status !== 'active') throw new Refusal('unauthenticated', `User ${userId} is deleted`);
 }

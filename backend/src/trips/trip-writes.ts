@@ -1,7 +1,7 @@
 import { isTripLive } from '@adey/core';
 import { and, eq, sql, type WithSubquery } from 'drizzle-orm';
-import { DatabaseError } from 'pg';
 import { Refusal } from '../common/refusal';
+import { isConstraintViolation } from '../database/database-errors';
 import type { Executor, Transaction } from '../database/database.service';
 import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
@@ -93,8 +93,7 @@ export async function writeTransition(
     });
     return attachParties(after, indexParties(parties));
   } catch (error) {
-    const { cause } = error as Error;
-    if (cause instanceof DatabaseError && cause.constraint === 'trips_one_live_per_driver') {
+    if (isConstraintViolation(error, 'trips_one_live_per_driver')) {
       throw new Refusal('driver_busy', `Driver ${after.driverId} already has a live trip`);
     }
     throw error;

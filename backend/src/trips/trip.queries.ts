@@ -1,4 +1,4 @@
-import { isTripLive, type ReleasedTrip, type UserStatus } from '@adey/core';
+import { isTripLive, type ReleasedTrip } from '@adey/core';
 import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
@@ -24,22 +24,6 @@ const lockTripQuery = definePreparedQuery('lock_trip', (db) =>
 const tryLockTripQuery = definePreparedQuery('try_lock_trip', (db) =>
   db.select().from(trips).where(IS_REQUESTED_TRIP).for('no key update', { skipLocked: true }),
 );
-
-const lockUserStatusQuery = definePreparedQuery('lock_user_status', (db) =>
-  db
-    .select({ status: users.status })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .for('no key update'),
-);
-
-export async function lockUserStatus(
-  tx: Transaction,
-  userId: string,
-): Promise<UserStatus | undefined> {
-  const [user] = await lockUserStatusQuery(tx.db).execute({ userId });
-  return user?.status;
-}
 
 /** Someone else's trip gets the same refusal as an unknown one. */
 export function createTripNotFound(id: string): Refusal {
