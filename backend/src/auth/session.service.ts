@@ -2,15 +2,17 @@ import { addMs, HOUR_MS, MINUTE_MS, SESSION_IDLE_TIMEOUT_MS } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { and, eq, gt, lte, notExists, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
+import { createBatcher } from '../common/batcher';
 import { Clock } from '../common/clock';
 import { Hook } from '../common/hook';
 import { Refusal } from '../common/refusal';
 import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../database/database.service';
-import { definePreparedQuery } from '../database/prepared-query';
 import { sessions } from '../database/schema/sessions';
 import { users, type UserRow } from '../database/schema/users';
+import { listSessions, updateLastUse } from './session.queries';
 
 export interface Session {
   id: string;
@@ -20,21 +22,7 @@ export interface Session {
 }
 
 const LAST_USE_WRITE_INTERVAL_MS = MINUTE_MS;
-
-const selectSession = definePreparedQuery('select_session', (db) =>
-  db
-    .select({ contact: sessions.contact, lastUsedAt: sessions.lastUsedAt, user: users })
-    .from(sessions)
-    .leftJoin(users, eq(users.authSubject, sessions.contact))
-    .where(eq(sessions.id, sql.placeholder('id'))),
-);
-
-const updateLastUse = definePreparedQuery('update_session_last_use', (db) =>
-  db
-    .update(sessions)
-    .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
-    .where(eq(sessions.id, sql.placeholder('id'))),
-);
+const MAX_VERIFIED_TOKENS = 20_000;
 
 export function getBearerToken(authorizationHeader: string | undefined): string | undefined {
   return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -44,6 +32,13 @@ export function getBearerToken(authorizationHeader: string | undefined): string 
 @Injectable()
 export class SessionService implements OnModuleInit {
   readonly signOutHook = new Hook<[tx: Transaction, session: Session]>();
+  /** Loads a session and extends its life, or refuses when it has ended. */
+  readonly useSession = createBatcher<string, Session>((ids) => this.useSessions(ids));
+  /** Only the signature check is cached. The session's row is read on every request. */
+  private readonly sessionIdsByToken = new LRUCache<string, string>({
+    max: MAX_VERIFIED_TOKENS,
+    memoMethod: (token) => this.jwt.verify<{ sid: string }>(token).sid,
+  });
 
   constructor(
     private readonly database: DatabaseService,
@@ -69,20 +64,6 @@ export class SessionService implements OnModuleInit {
 
   async authenticateToken(token: string | undefined): Promise<Session> {
     return this.useSession(this.readSessionId(token));
-  }
-
-  /** Loads a session and extends its life, or refuses when it has ended. */
-  async useSession(id: string): Promise<Session> {
-    const { db } = this.database;
-    const [row] = await selectSession(db).execute({ id });
-    if (!row || row.lastUsedAt <= this.getExpiryCutoff()) {
-      throw new Refusal('unauthenticated', 'The session has ended');
-    }
-    const now = this.clock.now();
-    if (now >= addMs(row.lastUsedAt, LAST_USE_WRITE_INTERVAL_MS)) {
-      await updateLastUse(db).execute({ id, now });
-    }
-    return { id, contact: row.contact, user: row.user };
   }
 
   async signOut(session: Session): Promise<void> {
@@ -118,9 +99,24 @@ export class SessionService implements OnModuleInit {
     return rows.map((row) => row.id);
   }
 
+  private async useSessions(ids: readonly string[]): Promise<(Session | Refusal)[]> {
+    const { db } = this.database;
+    const expiryCutoff = this.getExpiryCutoff();
+    const rows = (await listSessions(db, ids)).filter((row) => row.lastUsedAt > expiryCutoff);
+    const now = this.clock.now();
+    const dueIds = rows
+      .filter((row) => now >= addMs(row.lastUsedAt, LAST_USE_WRITE_INTERVAL_MS))
+      .map((row) => row.id);
+    if (dueIds.length > 0) await updateLastUse(db, dueIds, now);
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    return ids.map(
+      (id) => rowsById.get(id) ?? new Refusal('unauthenticated', 'The session has ended'),
+    );
+  }
+
   private readSessionId(token = ''): string {
     try {
-      return this.jwt.verify<{ sid: string }>(token).sid;
+      return this.sessionIdsByToken.memo(token);
     } catch {
       throw new Refusal('unauthenticated', 'The bearer token is missing or invalid');
     }

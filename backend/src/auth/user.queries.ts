@@ -22,15 +22,9 @@ export async function findUserByContact(db: Executor, contact: string): Promise<
   return user ?? null;
 }
 
-/** Locks a user's row, whatever its status. */
-export async function lockUserRow(tx: Transaction, userId: string): Promise<UserRow | undefined> {
-  const [user] = await lockUserQuery(tx.db).execute({ userId });
-  return user;
-}
-
 /** Locks an account's row. Refuses with `not_found` when it is unknown or deleted. */
 export async function lockUser(tx: Transaction, userId: string): Promise<UserRow> {
-  const user = await lockUserRow(tx, userId);
+  const [user] = await lockUserQuery(tx.db).execute({ userId });
   if (!user || user.status === 'deleted') throw new Refusal('not_found', 'No such user');
   return user;
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /**
  * Returns a placeholder per column, for `set` or `values` of a prepared query. Wrapping each in
@@ -7,4 +7,13 @@ import { sql, type SQL } from 'drizzle-orm';
 export function createPlaceholders<Name extends string>(names: readonly Name[]): Record<Name, SQL> {
   const entries = names.map((name) => [name, sql`${sql.placeholder(name)}`]);
   return Object.fromEntries(entries) as Record<Name, SQL>;
+}
+
+/**
+ * Matches any element of the array placeholder `name`. The subquery hides the array's length from
+ * the planner, which would otherwise plan every call anew.
+ */
+export function matchAny(column: SQLWrapper, name: string, type: 'uuid' | 'int'): SQL {
+  const arrayType = sql.raw(`${type}[]`);
+  return sql`${column} = any((select ${sql.placeholder(name)}::${arrayType})::${arrayType})`;
 }

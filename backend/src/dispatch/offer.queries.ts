@@ -3,8 +3,10 @@ import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
 import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
+import { buildRowJson } from '../database/row-json';
 import { tripOffers, type OfferRow } from '../database/schema/offers';
 import { trips, type TripRow } from '../database/schema/trips';
+import { TRIP_ROW } from '../trips/trip.queries';
 
 export type ClosedResponse = Exclude<OfferRow['response'], 'pending'>;
 
@@ -25,7 +27,7 @@ const insertOfferQuery = definePreparedQuery('insert_offer', (db) =>
 
 const lockOfferedTripQuery = definePreparedQuery('lock_offered_trip', (db) =>
   db
-    .select({ offer: tripOffers, trip: trips })
+    .select({ offer: buildRowJson(tripOffers), trip: TRIP_ROW })
     .from(tripOffers)
     .innerJoin(trips, eq(trips.id, tripOffers.tripId))
     .where(and(IS_REQUESTED_OFFER, IS_DRIVER_OFFER))

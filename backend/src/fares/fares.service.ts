@@ -9,7 +9,9 @@ const getFareConfigQuery = definePreparedQuery('get_fare_config', (db) =>
   db.select().from(fareConfig),
 );
 
-function pickRates({ base, perKm, perMin, minimum }: FareRates): FareRates {
+/** The defaults hold until an operator has stored rates. */
+export function toFareRates(stored: FareRates | null): FareRates {
+  const { base, perKm, perMin, minimum } = stored ?? DEFAULT_FARE_RATES;
   return { base, perKm, perMin, minimum };
 }
 
@@ -23,11 +25,15 @@ export class FaresService {
   async getFareConfig(db: Executor = this.database.db): Promise<FareConfig> {
     const [row] = await getFareConfigQuery(db).execute();
     if (!row) return { ...DEFAULT_FARE_RATES, updatedAt: null, updatedBy: null };
-    return { ...pickRates(row), updatedAt: row.updatedAt.toISOString(), updatedBy: row.updatedBy };
+    return {
+      ...toFareRates(row),
+      updatedAt: row.updatedAt.toISOString(),
+      updatedBy: row.updatedBy,
+    };
   }
 
   async getFareRates(db?: Executor): Promise<FareRates> {
-    return pickRates(await this.getFareConfig(db));
+    return toFareRates(await this.getFareConfig(db));
   }
 
   async updateFareRates(
@@ -35,7 +41,7 @@ export class FaresService {
     rates: FareRates,
     operatorId: string,
   ): Promise<FareConfig> {
-    const values = { ...pickRates(rates), updatedAt: this.clock.now(), updatedBy: operatorId };
+    const values = { ...toFareRates(rates), updatedAt: this.clock.now(), updatedBy: operatorId };
     await tx.db
       .insert(fareConfig)
       .values(values)

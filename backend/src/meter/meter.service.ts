@@ -6,38 +6,41 @@ import { definePreparedQuery } from '../database/prepared-query';
 import { tripPoints, type TripRow } from '../database/schema/trips';
 
 export type MeterReading = Pick<TripRow, 'actualKm' | 'actualMin' | 'finalFare' | 'reviewFlag'>;
-type PointRow = Omit<typeof tripPoints.$inferSelect, 'tripId'>;
 
-const POINT_COLUMNS = {
-  at: tripPoints.at,
-  lat: tripPoints.lat,
-  lng: tripPoints.lng,
-  accuracy: tripPoints.accuracy,
-};
+export interface TrackUpload {
+  tripId: string;
+  points: TripPoint[];
+}
 
-const insertPointsQuery = definePreparedQuery('insert_trip_points', (db) =>
-  db
-    .insert(tripPoints)
-    .select(
-      sql`select ${sql.placeholder('tripId')}::uuid, at, lat, lng, accuracy
-        from json_to_recordset(${sql.placeholder('points')})
-        as batch(at timestamptz, lat float8, lng float8, accuracy float8)`,
-    )
-    .onConflictDoNothing()
-    .returning(POINT_COLUMNS),
-);
+const POINTS_JSON = sql<TripPoint[]>`json_strip_nulls(json_agg(json_build_object(
+  'lat', lat,
+  'lng', lng,
+  'at', to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'accuracy', accuracy
+) order by at))`;
+
+const insertPointsQuery = definePreparedQuery('insert_trip_points', (db) => {
+  // One order of insertion keeps concurrent batches from deadlocking.
+  const stored = db.$with('stored', {}).as(
+    sql`insert into ${tripPoints} (trip_id, at, lat, lng, accuracy)
+      select * from json_to_recordset(${sql.placeholder('points')})
+        as batch("tripId" uuid, at timestamptz, lat float8, lng float8, accuracy float8)
+      order by "tripId", at
+      on conflict do nothing returning *`,
+  );
+  return db
+    .with(stored)
+    .select({ tripId: sql<string>`trip_id`, points: POINTS_JSON })
+    .from(sql`stored`)
+    .groupBy(sql`trip_id`);
+});
 
 const listPointsQuery = definePreparedQuery('list_trip_points', (db) =>
   db
-    .select(POINT_COLUMNS)
+    .select({ points: POINTS_JSON })
     .from(tripPoints)
-    .where(eq(tripPoints.tripId, sql.placeholder('tripId')))
-    .orderBy(tripPoints.at),
+    .where(eq(tripPoints.tripId, sql.placeholder('tripId'))),
 );
-
-function toTripPoint({ lat, lng, at, accuracy }: PointRow): TripPoint {
-  return { lat, lng, at: at.toISOString(), accuracy: accuracy ?? undefined };
-}
 
 function getReviewFlag(hasUsableTrack: boolean, fare: number, estFare: number): ReviewFlag | null {
   if (!hasUsableTrack) return 'no_track';
@@ -48,18 +51,17 @@ function getReviewFlag(hasUsableTrack: boolean, fare: number, estFare: number): 
 export class MeterService {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns the points that were not stored before, in time order. */
-  async storePoints(tripId: string, points: TripPoint[]): Promise<TripPoint[]> {
-    const rows = await insertPointsQuery(this.database.db).execute({
-      tripId,
-      points: JSON.stringify(points),
-    });
-    return rows.sort((first, second) => first.at.getTime() - second.at.getTime()).map(toTripPoint);
+  /** Returns, for each trip that has any, the points that were not stored before, in time order. */
+  storePoints(uploads: TrackUpload[]): Promise<TrackUpload[]> {
+    const points = uploads.flatMap(({ tripId, points }) =>
+      points.map((point) => ({ tripId, ...point })),
+    );
+    return insertPointsQuery(this.database.db).execute({ points: JSON.stringify(points) });
   }
 
   async getTrack({ id }: TripRow, db: Executor = this.database.db): Promise<TripPoint[]> {
-    const rows = await listPointsQuery(db).execute({ tripId: id });
-    return rows.map(toTripPoint);
+    const [track] = await listPointsQuery(db).execute({ tripId: id });
+    return track?.points ?? [];
   }
 
   async readMeter(db: Executor, trip: TripRow, endedAt: Date): Promise<MeterReading> {

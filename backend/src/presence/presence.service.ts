@@ -113,9 +113,7 @@ export class PresenceService {
 
   private async goOnline(driverId: string, position: Position | null): Promise<void> {
     const now = this.clock.now();
-    const presence = await this.findPresence(driverId);
-    const knownPosition =
-      position ?? (presence && presence.updatedAt >= getFreshSince(now) ? presence : null);
+    const knownPosition = position ?? (await this.findFreshPosition(driverId, now));
     try {
       await this.database.runTransaction(async (tx) => {
         await lockEligibleDriver(tx, driverId, now);
@@ -129,9 +127,14 @@ export class PresenceService {
       });
     } catch (error) {
       // A driver who lost her eligibility during a trip is still tracked until it ends.
-      const isFinishingTrip = error instanceof Refusal && presence?.busy;
+      const isFinishingTrip = error instanceof Refusal && (await this.findPresence(driverId))?.busy;
       if (!isFinishingTrip) throw error;
     }
+  }
+
+  private async findFreshPosition(driverId: string, now: Date): Promise<LatLng | null> {
+    const presence = await this.findPresence(driverId);
+    return presence && presence.updatedAt >= getFreshSince(now) ? presence : null;
   }
 
   private async goOffline(driverId: string, position: Position | null): Promise<void> {

@@ -11,10 +11,11 @@ import { Refusal } from '../common/refusal';
 import type { Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
 import { trips, type TripRow } from '../database/schema/trips';
+import { TRIP_ROW } from './trip.queries';
 
 const listLimitingTripsQuery = definePreparedQuery('list_booking_limit_trips', (db) =>
   db
-    .select()
+    .select({ trip: TRIP_ROW })
     .from(trips)
     .where(
       sql`${trips.passengerId} = ${sql.placeholder('passengerId')} and ${trips.id} <> ${sql.placeholder('id')} and (
@@ -61,11 +62,12 @@ export async function assertWithinBookingLimits(
   tx: Transaction,
   { id, passengerId, scheduledFor, riderPhone, createdAt: now }: TripRow,
 ): Promise<void> {
-  const tripRows = await listLimitingTripsQuery(tx.db).execute({
+  const rows = await listLimitingTripsQuery(tx.db).execute({
     id,
     passengerId,
     cancelledSince: addMs(now, -CANCEL_COUNT_WINDOW_MS - BOOKING_PAUSE_MS),
   });
+  const tripRows = rows.map(({ trip }) => trip);
   const cancelTimes = tripRows.flatMap(({ endedAt }) => endedAt ?? []);
   if (isBookingPaused(cancelTimes, now)) {
     throw new Refusal(

@@ -8,16 +8,17 @@ import {
   type Trip,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { lockUserRow } from '../auth/user.queries';
+import { eq, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
 import { Hook } from '../common/hook';
 import { Refusal } from '../common/refusal';
 import { DatabaseService, type Transaction } from '../database/database.service';
-import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
-import { trips, type TripRow } from '../database/schema/trips';
-import type { UserRow } from '../database/schema/users';
-import { FaresService } from '../fares/fares.service';
+import { buildRowJson } from '../database/row-json';
+import { fareConfig } from '../database/schema/fares';
+import type { TripRow } from '../database/schema/trips';
+import { users, type UserRow } from '../database/schema/users';
+import { toFareRates } from '../fares/fares.service';
 import { PlacesService } from '../places/places.service';
 import { assertInsideServiceArea } from '../places/service-area';
 import { generatePin } from './boarding-pin.service';
@@ -25,46 +26,34 @@ import { assertWithinBookingLimits } from './booking-limits';
 import type { TripDetails } from './trip-details';
 import { TripPublisherService } from './trip-publisher.service';
 import { loadTripView } from './trip-view-loader';
-import { recordBooking } from './trip-writes';
+import { insertTrip, type NewTrip } from './trip-writes';
 import { getOwnTrip } from './trip.queries';
 import { toTripView } from './trip.view';
 import type { CreateTripDto } from './trips.dto';
 
-const NEW_TRIP_COLUMNS = [
-  'id',
-  'status',
-  'statusChangedAt',
-  'passengerId',
-  'riderName',
-  'riderPhone',
-  'pickup',
-  'destination',
-  'note',
-  'scheduledFor',
-  'unclaimedNoticeDueAt',
-  'searchExpiresAt',
-  'pin',
-  'fareRates',
-  'estFare',
-  'estKm',
-  'estMin',
-  'createdAt',
-] as const;
-type NewTrip = Pick<TripRow, (typeof NEW_TRIP_COLUMNS)[number]>;
-
-const insertTripQuery = definePreparedQuery('insert_trip', (db) =>
+const lockBookerQuery = definePreparedQuery('lock_booker', (db) =>
   db
-    .insert(trips)
-    .values(createPlaceholders(NEW_TRIP_COLUMNS))
-    .onConflictDoNothing({ target: trips.id })
-    .returning(),
+    .select({ booker: buildRowJson(users), fares: buildRowJson(fareConfig) })
+    .from(users)
+    .leftJoin(fareConfig, sql`true`)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update', { of: users }),
 );
 
-/** The lock orders a booking against her other bookings, her suspension and her deletion. */
-async function lockActiveBooker(tx: Transaction, userId: string): Promise<void> {
-  const status = (await lockUserRow(tx, userId))?.status;
+/**
+ * The lock orders a booking against her other bookings, her suspension and her deletion. The same
+ * statement reads the current fare rates.
+ */
+async function lockActiveBooker(
+  tx: Transaction,
+  userId: string,
+): Promise<{ booker: UserRow; fareRates: FareRates }> {
+  const [row] = await lockBookerQuery(tx.db).execute({ userId });
+  const status = row?.booker.status;
   if (status === 'suspended') throw new Refusal('suspended', `User ${userId} is suspended`);
-  if (status !== 'active') throw new Refusal('unauthenticated', `User ${userId} is deleted`);
+  if (!row || status !== 'active')
+    throw new Refusal('unauthenticated', `User ${userId} is deleted`);
+  return { booker: row.booker, fareRates: toFareRates(row.fares) };
 }
 
 function assertWithinPreOrderWindow({ scheduledFor, createdAt }: TripRow): void {
@@ -83,25 +72,24 @@ export class TripBookingService {
   constructor(
     private readonly database: DatabaseService,
     private readonly clock: Clock,
-    private readonly fares: FaresService,
     private readonly places: PlacesService,
     private readonly publisher: TripPublisherService,
   ) {}
 
-  /** `booker` is the passenger, or an operator who books for a caller. */
-  async createTrip(booker: UserRow, request: CreateTripDto): Promise<Trip> {
+  /** The booker is the passenger, or an operator who books for a caller. */
+  async createTrip({ id: bookerId }: UserRow, request: CreateTripDto): Promise<Trip> {
     assertInsideServiceArea({ pickup: request.pickup, destination: request.destination });
     return this.database.runTransaction(async (tx) => {
-      await lockActiveBooker(tx, booker.id);
-      const newTrip = this.buildTrip(booker.id, request, await this.fares.getFareRates(tx.db));
+      const { booker, fareRates } = await lockActiveBooker(tx, bookerId);
+      const newTrip = this.buildTrip(booker.id, request, fareRates);
       // The insert comes before the checks, so that a repeated request is never refused by them.
-      const [trip] = await insertTripQuery(tx.db).execute(newTrip);
+      const trip = await insertTrip(tx, newTrip, { actor: booker.role, actorId: booker.id });
       if (!trip)
         return loadTripView(tx.db, await getOwnTrip(tx.db, request.id, booker.id), booker.id);
 
       assertWithinPreOrderWindow(trip);
       if (booker.role === 'passenger') await assertWithinBookingLimits(tx, trip);
-      const details = await recordBooking(tx, trip, { actor: booker.role, actorId: booker.id });
+      const details = { ...trip, passenger: booker, driver: null };
       this.publisher.publishDetails(tx, details);
       await this.bookingHook.callListeners(tx, details);
       return toTripView(details, booker.id);

@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.service';
+import { matchAny } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
+import { buildRowJson } from '../database/row-json';
 import type { TripRow } from '../database/schema/trips';
 import { users, type UserRow } from '../database/schema/users';
 
@@ -10,23 +11,17 @@ export interface TripDetails extends TripRow {
   driver: UserRow | null;
 }
 
+export const PARTY_FIELDS = { user: buildRowJson(users) };
+
 const listPartiesQuery = definePreparedQuery('list_trip_parties', (db) =>
   db
-    .select()
+    .select(PARTY_FIELDS)
     .from(users)
-    .where(sql`${users.id} = any(${sql.placeholder('ids')})`),
+    .where(matchAny(users.id, 'ids', 'uuid')),
 );
 
-/** Takes the placeholders `passengerId` and `driverId`. */
-export const IS_TRIP_PARTY = sql`${users.id} in (${sql.placeholder('passengerId')}, ${sql.placeholder('driverId')})`;
-
-// Separate from the list query, because PostgreSQL plans an array parameter anew on each call.
-const findTwoPartiesQuery = definePreparedQuery('find_two_trip_parties', (db) =>
-  db.select().from(users).where(IS_TRIP_PARTY),
-);
-
-export function indexParties(parties: UserRow[]): Map<string, UserRow> {
-  return new Map(parties.map((user) => [user.id, user]));
+export function indexParties(rows: { user: UserRow }[]): Map<string, UserRow> {
+  return new Map(rows.map(({ user }) => [user.id, user]));
 }
 
 export async function loadTripParties(
@@ -47,5 +42,5 @@ export function attachParties(trip: TripRow, partiesById: Map<string, UserRow>):
 }
 
 export async function loadTripDetails(db: Executor, trip: TripRow): Promise<TripDetails> {
-  return attachParties(trip, indexParties(await findTwoPartiesQuery(db).execute(trip)));
+  return attachParties(trip, await loadTripParties(db, [trip]));
 }

@@ -5,36 +5,70 @@ import { isConstraintViolation } from '../database/database-errors';
 import type { Executor, Transaction } from '../database/database.service';
 import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
+import { buildRowJson } from '../database/row-json';
 import { driverPresence } from '../database/schema/presence';
 import { trips, tripTransitions, type TripRow } from '../database/schema/trips';
 import { users } from '../database/schema/users';
 import { TRANSITION_COLUMNS, type ChangeOrigin } from './trip-change';
-import { attachParties, indexParties, IS_TRIP_PARTY, type TripDetails } from './trip-details';
+import { attachParties, indexParties, PARTY_FIELDS, type TripDetails } from './trip-details';
 
-// Round trips are most of a ride's CPU time, so each write is one statement that also reads the parties.
+// Round trips are most of a ride's CPU time, so each write is one statement.
 
+const NEW_TRIP_COLUMNS = [
+  'id',
+  'status',
+  'statusChangedAt',
+  'passengerId',
+  'riderName',
+  'riderPhone',
+  'pickup',
+  'destination',
+  'note',
+  'scheduledFor',
+  'unclaimedNoticeDueAt',
+  'searchExpiresAt',
+  'pin',
+  'fareRates',
+  'estFare',
+  'estKm',
+  'estMin',
+  'createdAt',
+] as const;
+export type NewTrip = Pick<TripRow, (typeof NEW_TRIP_COLUMNS)[number]>;
+
+const HISTORY_FIELDS = {
+  id: trips.id,
+  version: trips.version,
+  status: trips.status,
+  statusChangedAt: trips.statusChangedAt,
+};
+
+/** Inserts a history row for the row, if any, that the statement's `trip` subquery returns. */
 function buildHistoryInsert(db: Executor): WithSubquery {
-  const values = createPlaceholders([
-    'tripId',
-    'version',
-    'status',
-    'at',
-    'actor',
-    'actorId',
-    'reason',
-  ]);
-  return db.$with('history').as(db.insert(tripTransitions).values(values));
+  const { actor, actorId, reason } = createPlaceholders(['actor', 'actorId', 'reason']);
+  return db.$with('history', {}).as(
+    sql`insert into ${tripTransitions} (trip_id, version, status, at, actor, actor_id, reason)
+      select id, version, status, status_changed_at, ${actor}, ${actorId}, ${reason} from trip`,
+  );
 }
 
-const recordBookingQuery = definePreparedQuery('record_trip_booking', (db) =>
-  db.with(buildHistoryInsert(db)).select().from(users).where(IS_TRIP_PARTY),
-);
+const insertTripQuery = definePreparedQuery('insert_trip', (db) => {
+  const trip = db.$with('trip').as(
+    db
+      .insert(trips)
+      .values(createPlaceholders(NEW_TRIP_COLUMNS))
+      .onConflictDoNothing({ target: trips.id })
+      .returning({ ...HISTORY_FIELDS, row: buildRowJson(trips).as('row') }),
+  );
+  return db.with(trip, buildHistoryInsert(db)).select({ row: trip.row }).from(trip);
+});
 
 const writeTransitionQuery = definePreparedQuery('write_trip_transition', (db) => {
   const tripUpdate = db
     .update(trips)
     .set(createPlaceholders(TRANSITION_COLUMNS))
-    .where(eq(trips.id, sql.placeholder('tripId')));
+    .where(eq(trips.id, sql.placeholder('id')))
+    .returning(HISTORY_FIELDS);
   const presenceUpdate = db
     .update(driverPresence)
     .set({ ...createPlaceholders(['busy']), consecutiveExpiredOffers: 0 })
@@ -50,43 +84,42 @@ const writeTransitionQuery = definePreparedQuery('write_trip_transition', (db) =
       db.$with('presence').as(presenceUpdate),
       buildHistoryInsert(db),
     )
-    .select()
+    .select(PARTY_FIELDS)
     .from(users)
-    .where(IS_TRIP_PARTY);
+    .where(sql`${users.id} in (${sql.placeholder('passengerId')}, ${sql.placeholder('driverId')})`);
 });
-
-function getWriteParameters(
-  trip: TripRow,
-  { actor, actorId, reason }: ChangeOrigin,
-): Record<string, unknown> {
-  return { ...trip, tripId: trip.id, at: trip.statusChangedAt, actor, actorId, reason };
-}
 
 function keepsDriverBusy(trip: TripRow): boolean {
   return isTripLive(trip) && trip.driverId !== null;
 }
 
-/** Writes the first history row of a new trip. */
-export async function recordBooking(
+/** Writes a trip and its first history row. Returns undefined when its id is taken. */
+export async function insertTrip(
   tx: Transaction,
-  trip: TripRow,
-  origin: ChangeOrigin,
-): Promise<TripDetails> {
-  const parties = await recordBookingQuery(tx.db).execute(getWriteParameters(trip, origin));
-  return attachParties(trip, indexParties(parties));
+  trip: NewTrip,
+  { actor, actorId, reason }: ChangeOrigin,
+): Promise<TripRow | undefined> {
+  const [inserted] = await insertTripQuery(tx.db).execute({ ...trip, actor, actorId, reason });
+  return inserted?.row;
 }
 
-/** Writes the trip, its history row and, when the transition changes it, the driver's `busy`. */
+/**
+ * Writes the trip, its history row and, when the transition changes it, the driver's `busy`.
+ * The same statement reads the parties.
+ */
 export async function writeTransition(
   tx: Transaction,
   before: TripRow,
   after: TripRow,
-  origin: ChangeOrigin,
+  { actor, actorId, reason }: ChangeOrigin,
 ): Promise<TripDetails> {
   const busy = keepsDriverBusy(after);
   try {
     const parties = await writeTransitionQuery(tx.db).execute({
-      ...getWriteParameters(after, origin),
+      ...after,
+      actor,
+      actorId,
+      reason,
       busy,
       changesBusy: busy !== keepsDriverBusy(before),
       presenceDriverId: after.driverId ?? before.driverId,

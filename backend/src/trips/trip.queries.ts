@@ -3,6 +3,7 @@ import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '../common/refusal';
 import type { Executor, Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
+import { buildRowJson } from '../database/row-json';
 import {
   IS_LIVE_WITH_DRIVER,
   trips,
@@ -11,18 +12,23 @@ import {
 } from '../database/schema/trips';
 import { users, type UserRow } from '../database/schema/users';
 
+export const TRIP_ROW = buildRowJson(trips);
 const IS_REQUESTED_TRIP = eq(trips.id, sql.placeholder('id'));
 
 const findTripQuery = definePreparedQuery('find_trip', (db) =>
-  db.select().from(trips).where(IS_REQUESTED_TRIP),
+  db.select({ trip: TRIP_ROW }).from(trips).where(IS_REQUESTED_TRIP),
 );
 
 const lockTripQuery = definePreparedQuery('lock_trip', (db) =>
-  db.select().from(trips).where(IS_REQUESTED_TRIP).for('no key update'),
+  db.select({ trip: TRIP_ROW }).from(trips).where(IS_REQUESTED_TRIP).for('no key update'),
 );
 
 const tryLockTripQuery = definePreparedQuery('try_lock_trip', (db) =>
-  db.select().from(trips).where(IS_REQUESTED_TRIP).for('no key update', { skipLocked: true }),
+  db
+    .select({ trip: TRIP_ROW })
+    .from(trips)
+    .where(IS_REQUESTED_TRIP)
+    .for('no key update', { skipLocked: true }),
 );
 
 /** Someone else's trip gets the same refusal as an unknown one. */
@@ -38,8 +44,8 @@ export function isTripParty(
 }
 
 export async function findTrip(db: Executor, id: string): Promise<TripRow | undefined> {
-  const [trip] = await findTripQuery(db).execute({ id });
-  return trip;
+  const [row] = await findTripQuery(db).execute({ id });
+  return row?.trip;
 }
 
 /** Throws `not_found` unless the user is the trip's passenger or current driver. */
@@ -51,15 +57,15 @@ export async function getOwnTrip(db: Executor, id: string, userId: string): Prom
 
 /** Throws `not_found` for an unknown trip. */
 export async function lockTrip(tx: Transaction, id: string): Promise<TripRow> {
-  const [trip] = await lockTripQuery(tx.db).execute({ id });
-  if (!trip) throw createTripNotFound(id);
-  return trip;
+  const [row] = await lockTripQuery(tx.db).execute({ id });
+  if (!row) throw createTripNotFound(id);
+  return row.trip;
 }
 
 /** For sweeps: returns undefined while another transaction holds the trip. */
 export async function tryLockTrip(tx: Transaction, id: string): Promise<TripRow | undefined> {
-  const [trip] = await tryLockTripQuery(tx.db).execute({ id });
-  return trip;
+  const [row] = await tryLockTripQuery(tx.db).execute({ id });
+  return row?.trip;
 }
 
 /** Selects a user's trips that have not ended. Each branch matches one partial index. */

@@ -77,7 +77,7 @@ export class TripsController {
     @Body() body: TripPointsDto,
   ): Promise<object> {
     const points = body.points.map((point) => ({ ...point, at: point.at.toISOString() }));
-    await this.tripTrack.addPoints(driver.id, tripId, points);
+    await this.tripTrack.addPoints({ driverId: driver.id, tripId, points });
     return {};
   }
 

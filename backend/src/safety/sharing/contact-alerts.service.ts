@@ -42,9 +42,8 @@ export class ContactAlertsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.transitions.transitionHook.addListener(async (tx, { after: trip }) => {
-      if (trip.status !== 'in_progress' || !isNight(trip.statusChangedAt)) return;
-      if (trip.driver) await this.shareNightTrip(tx, trip.driver, trip);
-      if (!trip.riderPhone) await this.shareNightTrip(tx, trip.passenger, trip);
+      if (trip.status === 'in_progress' && isNight(trip.statusChangedAt))
+        await this.shareNightTrip(tx, trip);
     });
   }
 
@@ -62,20 +61,25 @@ export class ContactAlertsService implements OnModuleInit {
     });
   }
 
-  private async shareNightTrip(tx: Transaction, sender: UserRow, trip: TripDetails): Promise<void> {
-    const contacts = (await listTrustedContacts(tx.db, sender.id)).filter(
-      (contact) => contact.sharesNightTrips,
-    );
-    if (contacts.length === 0) return;
-    const { url } = await this.shareLinks.ensureTripLink(tx, sender.id, trip.id);
-    await this.sendAlerts(tx, contacts, {
-      senderId: sender.id,
-      mentionedUserId: trip.driverId,
-      quota: 'trip',
-      formatHeadline: (language) => SAFETY_TEXTS[language].formatNightTrip(sender.name),
-      car: trip.car,
-      url,
-    });
+  private async shareNightTrip(tx: Transaction, trip: TripDetails): Promise<void> {
+    // Someone who booked for a rider is not in the car.
+    const senders = [trip.driver ?? [], trip.riderPhone ? [] : trip.passenger].flat();
+    const allContacts = await listTrustedContacts(tx.db, ...senders.map(({ id }) => id));
+    for (const sender of senders) {
+      const contacts = allContacts.filter(
+        ({ ownerId, sharesNightTrips }) => ownerId === sender.id && sharesNightTrips,
+      );
+      if (contacts.length === 0) continue;
+      const { url } = await this.shareLinks.ensureTripLink(tx, sender.id, trip.id);
+      await this.sendAlerts(tx, contacts, {
+        senderId: sender.id,
+        mentionedUserId: trip.driverId,
+        quota: 'trip',
+        formatHeadline: (language) => SAFETY_TEXTS[language].formatNightTrip(sender.name),
+        car: trip.car,
+        url,
+      });
+    }
   }
 
   private async sendAlerts(

@@ -1,10 +1,11 @@
 import { MAX_TRUSTED_CONTACTS, type TrustedContact, type TrustedContactRequest } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { lockUser } from '../../auth/user.queries';
 import { Clock } from '../../common/clock';
 import { Refusal } from '../../common/refusal';
 import { DatabaseService, type Executor } from '../../database/database.service';
+import { matchAny } from '../../database/placeholders';
 import { definePreparedQuery } from '../../database/prepared-query';
 import { trustedContacts, type TrustedContactRow } from '../../database/schema/sharing';
 import type { UserRow } from '../../database/schema/users';
@@ -13,12 +14,15 @@ const listContactsQuery = definePreparedQuery('list_trusted_contacts', (db) =>
   db
     .select()
     .from(trustedContacts)
-    .where(eq(trustedContacts.ownerId, sql.placeholder('ownerId')))
+    .where(matchAny(trustedContacts.ownerId, 'ownerIds', 'uuid'))
     .orderBy(trustedContacts.createdAt, trustedContacts.phone),
 );
 
-export function listTrustedContacts(db: Executor, ownerId: string): Promise<TrustedContactRow[]> {
-  return listContactsQuery(db).execute({ ownerId });
+export function listTrustedContacts(
+  db: Executor,
+  ...ownerIds: string[]
+): Promise<TrustedContactRow[]> {
+  return listContactsQuery(db).execute({ ownerIds });
 }
 
 function toContactView({
