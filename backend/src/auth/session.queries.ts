@@ -41,7 +41,7 @@ const updateLastUseQuery = definePreparedQuery('update_session_last_use', (db) =
     .where(sql`${sessions.id} = any(array(${unlockedIds}))`);
 });
 
-export function listSessions(db: Executor, ids: readonly string[]): Promise<StoredSession[]> {
+export function listSessions(db: Executor, ids: string[]): Promise<StoredSession[]> {
   return listSessionsQuery(db).execute({ ids });
 }
 

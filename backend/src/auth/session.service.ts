@@ -2,7 +2,6 @@ import { addMs, HOUR_MS, MINUTE_MS, SESSION_IDLE_TIMEOUT_MS } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { and, eq, gt, lte, notExists, sql } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
 import { createBatcher } from '../common/batcher';
 import { Clock } from '../common/clock';
@@ -22,7 +21,7 @@ export interface Session {
 }
 
 const LAST_USE_WRITE_INTERVAL_MS = MINUTE_MS;
-const MAX_VERIFIED_TOKENS = 20_000;
+const MAX_VERIFIED_TOKENS = 30_000;
 
 export function getBearerToken(authorizationHeader: string | undefined): string | undefined {
   return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -35,10 +34,7 @@ export class SessionService implements OnModuleInit {
   /** Loads a session and extends its life, or refuses when it has ended. */
   readonly useSession = createBatcher<string, Session>((ids) => this.useSessions(ids));
   /** Only the signature check is cached. The session's row is read on every request. */
-  private readonly sessionIdsByToken = new LRUCache<string, string>({
-    max: MAX_VERIFIED_TOKENS,
-    memoMethod: (token) => this.jwt.verify<{ sid: string }>(token).sid,
-  });
+  private readonly sessionIdsByToken = new Map<string, string>();
 
   constructor(
     private readonly database: DatabaseService,
@@ -99,7 +95,7 @@ export class SessionService implements OnModuleInit {
     return rows.map((row) => row.id);
   }
 
-  private async useSessions(ids: readonly string[]): Promise<(Session | Refusal)[]> {
+  private async useSessions(ids: string[]): Promise<(Session | Refusal)[]> {
     const { db } = this.database;
     const expiryCutoff = this.getExpiryCutoff();
     const rows = (await listSessions(db, ids)).filter((row) => row.lastUsedAt > expiryCutoff);
@@ -115,8 +111,17 @@ export class SessionService implements OnModuleInit {
   }
 
   private readSessionId(token = ''): string {
+    const cachedId = this.sessionIdsByToken.get(token);
+    if (cachedId) return cachedId;
+    const id = this.verifyToken(token);
+    if (this.sessionIdsByToken.size >= MAX_VERIFIED_TOKENS) this.sessionIdsByToken.clear();
+    this.sessionIdsByToken.set(token, id);
+    return id;
+  }
+
+  private verifyToken(token: string): string {
     try {
-      return this.sessionIdsByToken.memo(token);
+      return this.jwt.verify<{ sid: string }>(token).sid;
     } catch {
       throw new Refusal('unauthenticated', 'The bearer token is missing or invalid');
     }

@@ -25,6 +25,14 @@ function createExecutor(client: Pool | PoolClient): Executor {
   return drizzle({ client, casing: 'snake_case' });
 }
 
+/** Holds `begin` back, so that it leaves in one packet with the transaction's first statement. */
+function sendBegin(client: PoolClient): Promise<unknown> {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client.query('begin');
+}
+
 function tryRollback(client: PoolClient): Promise<boolean> {
   return client.query('rollback').then(
     () => true,
@@ -45,6 +53,7 @@ export class DatabaseService implements OnApplicationShutdown {
     this.pool = new Pool({
       connectionString: settings.databaseUrl,
       max: POOL_SIZE,
+      pipeline: true,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       // A closed connection loses its prepared plans.
       idleTimeoutMillis: 0,
@@ -92,8 +101,10 @@ export class DatabaseService implements OnApplicationShutdown {
     this.executorsByClient.set(client, db);
     let connectionBroken = false;
     try {
-      await client.query('begin');
-      const result = await work({ db, afterCommit: (callback) => callbacks.push(callback) });
+      const [, result] = await Promise.all([
+        sendBegin(client),
+        work({ db, afterCommit: (callback) => callbacks.push(callback) }),
+      ]);
       await client.query('commit');
       return result;
     } catch (error) {

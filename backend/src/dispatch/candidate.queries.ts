@@ -5,7 +5,7 @@ import {
   SEARCH_RADIUS_KM,
   WIDE_SEARCH_RADIUS_KM,
 } from '@adey/core';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
 import { tripOffers } from '../database/schema/offers';
@@ -32,53 +32,62 @@ export interface Candidate {
 const LOOKUP_RADII_KM = [0.3, 1.2, SEARCH_RADIUS_KM, WIDE_SEARCH_RADIUS_KM];
 
 const NOW = sql`${sql.placeholder('now')}::timestamptz`;
-const PICKUP_KM = buildDriverDistanceKm(PICKUP_LAT, PICKUP_LNG);
 
-const ESTIMATED_TRIP_END = sql`greatest(
-  ${trips.scheduledFor},
-  ${NOW} + ${PICKUP_KM} * ${DRIVING_MINUTES_PER_STRAIGHT_KM} * interval '1 minute'
-) + ${trips.estMin} * interval '1 minute'`;
+/** Whether the row of `trips` may be offered to a free driver who is `pickupKm` away. */
+function buildOfferFilter(driverId: SQLWrapper, pickupKm: SQLWrapper): SQL | undefined {
+  const estimatedTripEnd = sql`greatest(
+    ${trips.scheduledFor},
+    ${NOW} + ${pickupKm} * ${DRIVING_MINUTES_PER_STRAIGHT_KM} * interval '1 minute'
+  ) + ${trips.estMin} * interval '1 minute'`;
+  const endsBeforeClaims = sql`not exists (
+    select from ${trips} as claim
+    where claim.claimed and claim.driver_id = ${driverId}
+      and claim.scheduled_for - ${CLAIM_BUFFER_MS} * interval '1 millisecond' < ${estimatedTripEnd}
+  )`;
+  const holdsNoOffer = sql`not exists (
+    select from ${tripOffers} where ${IS_PENDING_OFFER} and ${tripOffers.driverId} = ${driverId}
+  )`;
+  const isUntried = sql`not exists (
+    select from ${tripOffers}
+    where ${tripOffers.tripId} = ${trips.id} and ${tripOffers.driverId} = ${driverId}
+  )`;
+  const isEligible = sql`(
+    select ${INELIGIBILITY_CODE} is null
+    from ${users} join ${driverProfiles} on ${driverProfiles.userId} = ${users.id}
+    where ${users.id} = ${driverId}
+  )`;
+  return and(
+    sql`${pickupKm} <= ${sql.placeholder('radiusKm')}`,
+    holdsNoOffer,
+    isUntried,
+    buildPairingFilter(driverId),
+    endsBeforeClaims,
+    isEligible,
+  );
+}
 
-const ENDS_BEFORE_CLAIMS = sql`not exists (
-  select from ${trips} as claim
-  where claim.claimed and claim.driver_id = ${driverPresence.driverId}
-    and claim.scheduled_for - ${CLAIM_BUFFER_MS} * interval '1 millisecond' < ${ESTIMATED_TRIP_END}
-)`;
+const findCandidateQuery = definePreparedQuery('find_nearest_candidate', (db) => {
+  const driverId = sql<string>`nearby.driver_id`;
+  const pickupKm = sql<number>`nearby.km`;
+  // `offset 0` keeps the filter above the sort, so that it stops at the first driver who passes.
+  const nearby = sql`(
+    select ${driverPresence.driverId}, ${buildDriverDistanceKm(sql.placeholder('lat'), sql.placeholder('lng'))} as km
+    from ${driverPresence} where ${IS_DRIVER_FREE} and ${IS_DRIVER_IN_CELLS}
+    order by km offset 0
+  ) as nearby`;
+  return db
+    .select({ driverId, pickupKm })
+    .from(nearby)
+    .where(
+      sql`(select ${buildOfferFilter(driverId, pickupKm)} from ${trips} where ${trips.id} = ${sql.placeholder('tripId')})`,
+    )
+    .orderBy(pickupKm)
+    .limit(1);
+});
 
-const HOLDS_NO_OFFER = sql`not exists (
-  select from ${tripOffers} where ${IS_PENDING_OFFER} and ${tripOffers.driverId} = ${driverPresence.driverId}
-)`;
-
-const IS_UNTRIED = sql`not exists (
-  select from ${tripOffers}
-  where ${tripOffers.tripId} = ${trips.id} and ${tripOffers.driverId} = ${driverPresence.driverId}
-)`;
-
-const IS_ELIGIBLE = sql`(
-  select ${INELIGIBILITY_CODE} is null
-  from ${users} join ${driverProfiles} on ${driverProfiles.userId} = ${users.id}
-  where ${users.id} = ${driverPresence.driverId}
-)`;
-
-/** Whether the row of `trips` may be offered to the row of `driver_presence`. */
 const CAN_RECEIVE_OFFER = and(
   IS_DRIVER_FREE,
-  sql`${PICKUP_KM} <= ${sql.placeholder('radiusKm')}`,
-  HOLDS_NO_OFFER,
-  IS_UNTRIED,
-  buildPairingFilter(driverPresence.driverId),
-  ENDS_BEFORE_CLAIMS,
-  IS_ELIGIBLE,
-);
-
-const findCandidateQuery = definePreparedQuery('find_nearest_candidate', (db) =>
-  db
-    .select({ driverId: driverPresence.driverId, pickupKm: PICKUP_KM })
-    .from(trips)
-    .innerJoin(driverPresence, and(IS_DRIVER_IN_CELLS, CAN_RECEIVE_OFFER))
-    .where(eq(trips.id, sql.placeholder('tripId')))
-    .orderBy(PICKUP_KM)
-    .limit(1),
+  buildOfferFilter(driverPresence.driverId, buildDriverDistanceKm(PICKUP_LAT, PICKUP_LNG)),
 );
 
 const findMatchableSearchQuery = definePreparedQuery('find_matchable_search', (db) =>
@@ -106,7 +115,7 @@ export async function findNearestCandidate(
   trip: TripRow,
   now: Date,
 ): Promise<Candidate | undefined> {
-  const parameters = { ...getTimeParameters(now), tripId: trip.id };
+  const parameters = { ...getTimeParameters(now), ...trip.pickup, tripId: trip.id };
   for (const radiusKm of LOOKUP_RADII_KM) {
     const cells = listCellsAround(trip.pickup, radiusKm);
     const [candidate] = await findCandidateQuery(db).execute({ ...parameters, radiusKm, cells });

@@ -88,7 +88,7 @@ export class TripTrackService {
     return points.filter(({ at }) => !trip.endedAt || new Date(at) <= trip.endedAt);
   }
 
-  private async storeUploads(uploads: readonly DriverUpload[]): Promise<(Refusal | undefined)[]> {
+  private async storeUploads(uploads: DriverUpload[]): Promise<(Refusal | undefined)[]> {
     const tripRows = await listTrackedTripsQuery(this.database.db).execute({
       tripIds: uploads.map(({ tripId }) => tripId),
     });
