@@ -102,14 +102,18 @@ export class DatabaseService implements OnApplicationShutdown {
     let connectionBroken = false;
     try {
       const [, result] = await Promise.all([
-        sendBegin(client),
+        sendBegin(client).catch((error: unknown) => {
+          // `work` has started, and must not go on outside a transaction.
+          connectionBroken = true;
+          throw error;
+        }),
         work({ db, afterCommit: (callback) => callbacks.push(callback) }),
       ]);
       await client.query('commit');
       return result;
     } catch (error) {
       // Closing a broken connection also rolls its transaction back.
-      connectionBroken = isDatabaseUnavailable(error) || !(await tryRollback(client));
+      connectionBroken ||= isDatabaseUnavailable(error) || !(await tryRollback(client));
       throw error;
     } finally {
       client.release(connectionBroken);

@@ -5,6 +5,8 @@ import type { MailMessage } from '../common/adapters';
 import { Clock } from '../common/clock';
 import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../database/database.service';
+import { createPlaceholders } from '../database/placeholders';
+import { definePreparedQuery } from '../database/prepared-query';
 import { outboxMessages, type OutboxRow } from '../database/schema/outbox';
 import { MessageSenderService } from './message-sender.service';
 
@@ -30,6 +32,29 @@ const HAS_NO_EARLIER_MESSAGE = sql`not exists (
   where earlier.trip_id = ${outboxMessages.tripId}
     and earlier.recipient = ${outboxMessages.recipient} and earlier.id < ${outboxMessages.id}
 )`;
+
+/** New messages come first, so that an SOS never waits behind a backlog of retries. */
+const leaseDueMessagesQuery = definePreparedQuery('lease_due_messages', (db) => {
+  const { channel, now, nextAttemptAt } = createPlaceholders(['channel', 'now', 'nextAttemptAt']);
+  const dueIds = db
+    .select({ id: outboxMessages.id })
+    .from(outboxMessages)
+    .where(
+      and(
+        eq(outboxMessages.channel, channel),
+        lte(outboxMessages.nextAttemptAt, now),
+        HAS_NO_EARLIER_MESSAGE,
+      ),
+    )
+    .orderBy(outboxMessages.attemptCount, outboxMessages.id)
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  return db
+    .update(outboxMessages)
+    .set({ attemptCount: sql`${outboxMessages.attemptCount} + 1`, nextAttemptAt })
+    .where(inArray(outboxMessages.id, dueIds))
+    .returning();
+});
 
 /** Durable SMS and mail: stored in the caller's transaction, then delivered at least once. */
 @Injectable()
@@ -83,37 +108,15 @@ export class OutboxService {
   }
 
   private async deliverBatch(channel: Channel): Promise<void> {
-    const rows = await this.leaseDueMessages(channel);
+    const now = this.clock.now();
+    const rows = await leaseDueMessagesQuery(this.database.db).execute({
+      channel,
+      now,
+      nextAttemptAt: addMs(now, DELIVERY_LEASE_MS),
+    });
     rows.sort((first, second) => first.id - second.id);
     await Promise.all(rows.map((row) => this.deliverMessage(row)));
     if (rows.length > 0) this.deliveryTriggers[channel]();
-  }
-
-  /** New messages come first, so that an SOS never waits behind a backlog of retries. */
-  private leaseDueMessages(channel: Channel): Promise<OutboxRow[]> {
-    const { db } = this.database;
-    const now = this.clock.now();
-    const dueIds = db
-      .select({ id: outboxMessages.id })
-      .from(outboxMessages)
-      .where(
-        and(
-          eq(outboxMessages.channel, channel),
-          lte(outboxMessages.nextAttemptAt, now),
-          HAS_NO_EARLIER_MESSAGE,
-        ),
-      )
-      .orderBy(outboxMessages.attemptCount, outboxMessages.id)
-      .limit(BATCH_SIZE)
-      .for('update', { skipLocked: true });
-    return db
-      .update(outboxMessages)
-      .set({
-        attemptCount: sql`${outboxMessages.attemptCount} + 1`,
-        nextAttemptAt: addMs(now, DELIVERY_LEASE_MS),
-      })
-      .where(inArray(outboxMessages.id, dueIds))
-      .returning();
   }
 
   private async deliverMessage(row: OutboxRow): Promise<void> {

@@ -18,7 +18,8 @@ import {
 const ROUND_COUNT = 8;
 
 const server = useTestServer();
-const { buildTrack, createOnlineDriver, createRide, getTimeIn } = createTripSteps(server);
+const { buildTrack, createOnlineDriver, createRide, driveTrip, getTimeIn } =
+  createTripSteps(server);
 
 /** Repeats a race, since one round samples only one interleaving. */
 function testRace(name: string, runRound: () => Promise<void>) {
@@ -137,6 +138,36 @@ testRace('two ratings by one party count once', async () => {
   const requests = [4, 4].map((stars) => passenger.post(`/trips/${trip.id}/rating`, { stars }));
   expect(await getSortedOutcomes(...requests)).toEqual(['201', '409 already_rated']);
   expect((await driver.get('/account')).body.ratingCount).toBe(1);
+});
+
+testRace('concurrent ratings of one driver all count in her average', async () => {
+  const driver = await createOnlineDriver();
+  const rides = [];
+  for (const stars of [1, 2, 4, 5]) {
+    const passenger = await server.createPassenger();
+    rides.push({ passenger, stars, trip: await driveTrip(passenger, driver, 'completed') });
+  }
+  await Promise.all(
+    rides.map(({ passenger, trip, stars }) =>
+      passenger.post(`/trips/${trip.id}/rating`, { stars }).expect(201),
+    ),
+  );
+  expect((await driver.get('/account')).body).toMatchObject({ ratingCount: 4, ratingAvg: 3 });
+});
+
+testRace('an upload that is refused does not affect those batched with it', async () => {
+  const [first, second] = [await createRide('in_progress'), await createRide('in_progress')];
+  const points = buildTrack(1, 1);
+  const outcomes = await Promise.all([
+    getOutcome(first.driver.post(`/trips/${first.trip.id}/points`, { points: points.slice(0, 2) })),
+    getOutcome(first.driver.post(`/trips/${second.trip.id}/points`, { points })),
+    getOutcome(
+      second.driver.post(`/trips/${second.trip.id}/points`, { points: points.slice(5, 8) }),
+    ),
+  ]);
+  expect(outcomes).toEqual(['200', '404 not_found', '200']);
+  const { body } = await second.passenger.get(`/trips/${second.trip.id}/points`);
+  expect(body.items).toEqual(points.slice(5, 8));
 });
 
 testRace('a deletion against a booking lets only one succeed', async () => {
