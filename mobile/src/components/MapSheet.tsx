@@ -16,9 +16,10 @@ import { ReduceMotion, useReducedMotion, useSharedValue } from 'react-native-rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsWideScreen } from '../hooks/useIsWideScreen';
-import { colors, radii, sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Backdrop } from './Backdrop';
 import { OverlayHeader } from './OverlayHeader';
+import { HANDLE_HEIGHT, SheetHandle, sheetStyles, TOP_CLEARANCE } from './sheetParts';
 
 interface MapSheetProps {
   /** The accessible name. A modal sheet also shows it as its title. */
@@ -32,10 +33,7 @@ interface MapSheetProps {
   children: ReactNode;
 }
 
-const HANDLE_HEIGHT = 24;
 const ANIMATION_DURATION_MS = 160;
-/** Keeps the floating buttons at the top of the map reachable. */
-const TOP_CLEARANCE = sizes.touchTarget + spacing.xl;
 
 export const InsideSheetContext = createContext(false);
 
@@ -76,12 +74,12 @@ export function MapSheet({
 
   return (
     <View
-      style={[styles.layer, modal && styles.modalLayer]}
+      style={[sheetStyles.layer, modal && styles.modalLayer]}
       accessibilityViewIsModal={modal}
       onLayout={({ nativeEvent }) => setLayerHeight(nativeEvent.layout.height)}
     >
       {modal && <Backdrop onPress={onClose} />}
-      <View style={[styles.column, isWideScreen && styles.wideColumn]}>
+      <View style={[sheetStyles.column, isWideScreen && sheetStyles.wideColumn]}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -94,7 +92,7 @@ export function MapSheet({
           // so reduced motion runs a 1 ms animation instead.
           overrideReduceMotion={ReduceMotion.Never}
           animationConfigs={animationConfigs}
-          // One step's sheet replaces another in place, so that an offer is usable at once.
+          // One step's sheet replaces another in place.
           animateOnMount={modal}
           enablePanDownToClose={modal}
           enableContentPanningGesture={false}
@@ -111,7 +109,7 @@ export function MapSheet({
               role={modal ? 'dialog' : 'region'}
               aria-label={label}
               onLayout={handleContentLayout}
-              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+              style={[sheetStyles.content, { paddingBottom: insets.bottom + spacing.lg }]}
             >
               {modal && <OverlayHeader title={label} onClose={onClose} />}
               <InsideSheetContext value>{children}</InsideSheetContext>
@@ -123,37 +121,8 @@ export function MapSheet({
   );
 }
 
-function SheetHandle(): ReactElement {
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleIndicator} />
-    </View>
-  );
-}
-
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, styles.background]} />;
+  return <View style={[style, sheetStyles.surface]} />;
 }
 
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  modalLayer: { zIndex: 10 },
-  column: { flex: 1, pointerEvents: 'box-none' },
-  wideColumn: { width: sizes.sheetMaxWidth, marginLeft: spacing.lg },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  handleIndicator: {
-    width: 42,
-    height: 4,
-    borderRadius: radii.pill,
-    backgroundColor: colors.control,
-  },
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
-});
+const styles = StyleSheet.create({ modalLayer: { zIndex: 10 } });

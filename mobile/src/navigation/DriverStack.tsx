@@ -20,7 +20,7 @@ import { ScheduleScreen } from '../screens/Driver/ScheduleScreen';
 import { TrustedContactsScreen } from '../screens/Safety/TrustedContactsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { useOffer } from '../store/offerStore';
-import { SideDrawer } from './SideDrawer';
+import { SideDrawer, type DrawerLayoutProps } from './SideDrawer';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<DriverParamList>();
@@ -37,7 +37,8 @@ export const driverLinkingScreens: PathConfigMap<DriverParamList> = {
   Settings: 'settings',
 };
 
-export function DriverStack(): ReactElement {
+/** Subscribes to the offer here, so that an offer does not re-render the navigator. */
+function DriverDrawer(props: DrawerLayoutProps): ReactElement {
   const { t } = useTranslation();
   const offer = useOffer();
   const drawerItems = [
@@ -48,11 +49,15 @@ export function DriverStack(): ReactElement {
     { route: 'TrustedContacts', label: t('safety.contacts.title'), icon: UsersRound },
   ];
 
+  return <SideDrawer {...props} items={drawerItems} closeKey={offer?.id} />;
+}
+
+export function DriverStack(): ReactElement {
   return (
     <>
       <Stack.Navigator
         screenOptions={STACK_SCREEN_OPTIONS}
-        layout={(props) => <SideDrawer {...props} items={drawerItems} closeKey={offer?.id} />}
+        layout={(props) => <DriverDrawer {...props} />}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Application" component={ApplicationScreen} />

@@ -25,13 +25,16 @@ interface DrawerItem {
   badge?: ReactElement;
 }
 
-/** `navigation` and `children` come from a navigator's `layout` prop. */
-interface SideDrawerProps {
+/** What a navigator passes to its `layout` prop. */
+export interface DrawerLayoutProps {
+  navigation: { navigate: (route: string) => void };
+  children: ReactNode;
+}
+
+interface SideDrawerProps extends DrawerLayoutProps {
   items: DrawerItem[];
   /** The drawer closes whenever this value changes. */
   closeKey?: string;
-  navigation: { navigate: (route: string) => void };
-  children: ReactNode;
 }
 
 export function SideDrawer({

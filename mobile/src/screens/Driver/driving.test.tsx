@@ -23,6 +23,7 @@ import {
 } from '../../../test/fakeServer';
 import { BOLE, buildOffer, buildTrip, buildUser, PIASSA } from '../../../test/fixtures';
 import { fillField, pressButton, pressControl, renderApp, t } from '../../../test/renderApp';
+import { CityMap } from '../../components/Map';
 import { getTileSettings } from '../../settings';
 import { checkConnection } from '../../store/connectionStore';
 
@@ -162,6 +163,27 @@ describe('an offer', () => {
     await pressButton(t('driver.offer.accept'));
 
     expect(await screen.findByText(t('refusals.offer_closed'))).toBeOnTheScreen();
+  });
+
+  it('replaces the status sheet until she declines', async () => {
+    const server = await renderHome(createDriverServer({ isOnline: true }));
+
+    await sendOffer(server);
+    expect(screen.queryByLabelText(t('driver.home.sheet'))).not.toBeOnTheScreen();
+
+    await pressButton(t('driver.offer.decline'));
+    expect(screen.getByLabelText(t('driver.home.sheet'))).toBeOnTheScreen();
+  });
+
+  it("keeps the map's controls above its sheet", async () => {
+    await sendOffer(await renderHome(createDriverServer({ isOnline: true })));
+
+    const nativeEvent = { layout: { height: 340 } };
+    await act(async () =>
+      fireEvent(screen.getByLabelText(t('driver.offer.title')), 'layout', { nativeEvent }),
+    );
+
+    expect(screen.UNSAFE_getByType(CityMap).props.insets.bottom).toBe(340);
   });
 
   it('brings her back from another screen', async () => {

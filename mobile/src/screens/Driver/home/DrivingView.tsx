@@ -24,8 +24,9 @@ interface DrivingViewProps {
 export function DrivingView({ application, trip, offer }: DrivingViewProps): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const liveTrip = trip && isTripLive(trip) ? trip : null;
-  // Deferred and memoised, so that an offer's sheet does not wait for the map.
+  // An offer's sheet is painted first. Updating the map and unmounting the sheet below follow.
   const route = useDeferredValue(liveTrip ?? offer);
+  const isReplacedByOffer = offer !== null && route !== null;
   const map = useMemo(
     () => (
       <>
@@ -39,12 +40,10 @@ export function DrivingView({ application, trip, offer }: DrivingViewProps): Rea
   );
   useWatchOwnPosition();
 
-  // An offer opens over a trip's summary, which keeps the fare to collect in view.
   function renderSheet(): ReactElement | null {
     const sheetProps = { onHeightChange: setSheetHeight };
     if (liveTrip) return <ActiveTripSheet key={liveTrip.id} trip={liveTrip} {...sheetProps} />;
-    if (offer) return <OfferSheet key={offer.id} offer={offer} {...sheetProps} />;
-    if (trip?.status === 'completed') return null;
+    if (isReplacedByOffer || trip?.status === 'completed') return null;
     if (trip) return <CancelledTripSheet trip={trip} {...sheetProps} />;
     return application && <PresenceSheet application={application} {...sheetProps} />;
   }
@@ -53,6 +52,10 @@ export function DrivingView({ application, trip, offer }: DrivingViewProps): Rea
     <View style={styles.screen}>
       {trip?.status === 'completed' ? <TripSummary key={trip.id} trip={trip} /> : map}
       {renderSheet()}
+      {/* An offer opens over a trip's summary, which keeps the fare to collect in view. */}
+      {offer && !liveTrip && (
+        <OfferSheet key={offer.id} offer={offer} onHeightChange={setSheetHeight} />
+      )}
       {!offer && <TripNoticeDialog />}
     </View>
   );

@@ -14,9 +14,9 @@ import { Button } from '../../../components/Button';
 import { CountdownRing } from '../../../components/Driver/CountdownRing';
 import { BirrAmount } from '../../../components/Figure';
 import { Column, Row } from '../../../components/Flex';
-import { MapSheet } from '../../../components/MapSheet';
 import { ErrorNotice } from '../../../components/Notice';
 import { RatingLabel } from '../../../components/RatingLabel';
+import { StaticSheet } from '../../../components/StaticSheet';
 import { StopsCard } from '../../../components/Trip';
 import { formatKm, formatMinutes } from '../../../i18n';
 import { acceptOffer, declineOffer } from '../../../store/offerStore';
@@ -44,7 +44,7 @@ export const OfferSheet = memo(function OfferSheet({
   const tripMinutes = estimateEtaMinutes(pickup, destination);
 
   return (
-    <MapSheet label={t('driver.offer.title')} onHeightChange={onHeightChange}>
+    <StaticSheet label={t('driver.offer.title')} onHeightChange={onHeightChange}>
       <Row>
         <CountdownRing expiresAt={offer.expiresAt} />
         <Column flex={1} gap="xxs">
@@ -84,7 +84,7 @@ export const OfferSheet = memo(function OfferSheet({
           style={styles.accept}
         />
       </Row>
-    </MapSheet>
+    </StaticSheet>
   );
 });
 

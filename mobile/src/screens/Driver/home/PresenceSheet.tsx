@@ -2,7 +2,7 @@ import { MINUTE_MS, type DriverProfile } from '@adey/core';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
@@ -34,7 +34,11 @@ interface PresenceSheetProps {
 const PRE_ORDER_REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 const UNKNOWN_FIGURE = '–';
 
-export function PresenceSheet({ application, onHeightChange }: PresenceSheetProps): ReactElement {
+/** Memoised, so that it does not re-render under an offer's sheet. */
+export const PresenceSheet = memo(function PresenceSheet({
+  application,
+  onHeightChange,
+}: PresenceSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<DriverNavigation>();
   const isOffline = useIsOffline();
@@ -53,7 +57,7 @@ export function PresenceSheet({ application, onHeightChange }: PresenceSheetProp
       {isApproved && !isOffline && <ScheduledOffersRow />}
     </MapSheet>
   );
-}
+});
 
 function TodayFigures(): ReactElement {
   const { t } = useTranslation();
