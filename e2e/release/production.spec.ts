@@ -1,5 +1,5 @@
 import { DEFAULT_FARE_RATES, type LatLng } from '@adey/core';
-import { expect, test, type Browser } from '@playwright/test';
+import { expect, test, type Browser, type Page } from '@playwright/test';
 import { HttpReceiver } from '../../backend/test/support/http-receiver';
 import { playWholeRide } from '../steps/whole-ride';
 import { getButton, LANGUAGE, STOPS, t } from '../support';
@@ -7,8 +7,11 @@ import { toGeolocation } from '../support/app-window';
 import { LAPTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/capture-screen';
 import { runNpm } from './build-release';
 import { startProductionServer } from './production-server';
+import { measureWebDownload } from './web-download';
 
 const OPERATOR_CONTACT = 'meron@adey.test';
+const MAX_WEB_DOWNLOAD_BYTES = 1_200_000;
+const CHROMIUM_ACCEPT_ENCODING = 'gzip, deflate, br, zstd';
 
 let server: Awaited<ReturnType<typeof startProductionServer>>;
 
@@ -80,6 +83,14 @@ test('with no SMS gateway, sign-in by phone says so and offers e-mail', async ({
   await expect(page.getByRole('alert')).toHaveText(t('refusals.sms_not_configured'));
 });
 
+test('the whole web build, as served, is within its size limit', async () => {
+  const byteCount = await measureWebDownload(server.url, CHROMIUM_ACCEPT_ENCODING);
+  const gzipByteCount = await measureWebDownload(server.url, 'gzip');
+  console.log(`Web build as served: ${byteCount} bytes, or ${gzipByteCount} without Brotli`);
+
+  expect(byteCount).toBeLessThan(MAX_WEB_DOWNLOAD_BYTES);
+});
+
 test('the dev routes do not exist', async ({ request }) => {
   const responses = await Promise.all([
     request.get(`${server.url}/dev/inbox?contact=${OPERATOR_CONTACT}`),
@@ -91,19 +102,34 @@ test('the dev routes do not exist', async ({ request }) => {
   expect(responses.map((response) => response.status())).toEqual([404, 404, 404, 404]);
 });
 
-test('an uncaught error in the web app reaches Sentry scrubbed', async ({ browser }) => {
-  const receiver = new HttpReceiver();
-  await receiver.start(Number(new URL(process.env.EXPO_PUBLIC_SENTRY_DSN!).port));
-  try {
-    const { page } = await openWindow(browser);
-    await expect(page.getByLabel(t('auth.signIn.contact'))).toBeVisible();
+test.describe('an uncaught error in the web app', () => {
+  let receiver: HttpReceiver;
+  let page: Page;
 
+  test.beforeEach(async ({ browser }) => {
+    receiver = new HttpReceiver();
+    await receiver.start(Number(new URL(process.env.EXPO_PUBLIC_SENTRY_DSN!).port));
+    ({ page } = await openWindow(browser));
+    await expect(page.getByLabel(t('auth.signIn.contact'))).toBeVisible();
+  });
+  test.afterEach(() => receiver.stop());
+
+  test('reaches Sentry scrubbed', async () => {
     await page.evaluate(() => reportError(new Error('No route for +251911234567 at 8.997123')));
 
     await expect.poll(() => receiver.requests.length).toBe(1);
     expect(receiver.requests[0]!.body).toContain('No route for +[redacted] at [redacted]');
     expect(receiver.requests[0]!.body).not.toMatch(/911234567|8\.997123/);
-  } finally {
-    receiver.stop();
-  }
+  });
+
+  test("is reported without the page's URL", async () => {
+    await page.evaluate(() => {
+      history.replaceState(null, '', '/app/trips/private-trip');
+      reportError('No stack trace');
+    });
+
+    await expect.poll(() => receiver.requests.length).toBe(1);
+    expect(receiver.requests[0]!.body).toContain('No stack trace');
+    expect(receiver.requests[0]!.body).not.toContain('private-trip');
+  });
 });

@@ -2,9 +2,11 @@
 const { spawnSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
+const precompressBundles = require('./precompress');
 
 const [platform, outputDirectory] = process.argv.slice(2);
-const rootEnvFile = path.join(__dirname, '../../.env');
+const projectDirectory = path.join(__dirname, '..');
+const rootEnvFile = path.join(projectDirectory, '../.env');
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeArguments =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -27,9 +29,11 @@ const { status } = spawnSync(
     ...sourceMapArguments,
   ],
   {
-    cwd: path.join(__dirname, '..'),
+    cwd: projectDirectory,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: 'inherit',
   },
 );
+if (status === 0 && platform === 'web')
+  precompressBundles(path.resolve(projectDirectory, outputDirectory));
 process.exitCode = status ?? 1;

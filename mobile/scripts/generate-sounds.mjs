@@ -1,7 +1,10 @@
 // Synthesises the files in assets/sounds. Run with `node mobile/scripts/generate-sounds.mjs`.
+import { Mp3Encoder } from '@breezystack/lamejs';
 import { writeFileSync } from 'node:fs';
 
-const SAMPLE_RATE_HZ = 8000;
+const MP3_SAMPLE_RATE_HZ = 16_000;
+const MP3_BITRATE_KBPS = 32;
+const WAV_SAMPLE_RATE_HZ = 8000;
 const BYTES_PER_SAMPLE = 2;
 const PEAK_AMPLITUDE = 30_000;
 const FADE_SECONDS = 0.005;
@@ -10,7 +13,10 @@ const FADE_SECONDS = 0.005;
 const [C5, E5, G5, A5, C6, D6] = [523.25, 659.26, 783.99, 880, 1046.5, 1174.66];
 const REST = 0;
 
-/** Each note is a frequency and a duration in seconds. `decayRate` is per second. */
+/**
+ * Each note is a frequency and a duration in seconds. `decayRate` is per second. The app plays the
+ * MP3 file. A notification cannot loop, so its WAV file repeats the phrase.
+ */
 const SOUNDS = {
   offer: {
     notes: [
@@ -22,7 +28,7 @@ const SOUNDS = {
       [REST, 0.4],
     ],
     decayRate: 4,
-    repeatCount: 4,
+    notificationRepeatCount: 4,
   },
   chime: {
     notes: [
@@ -32,7 +38,7 @@ const SOUNDS = {
       [C6, 0.9],
     ],
     decayRate: 4,
-    repeatCount: 1,
+    notificationRepeatCount: 1,
   },
   alarm: {
     notes: [
@@ -43,19 +49,22 @@ const SOUNDS = {
       [REST, 0.6],
     ],
     decayRate: 0,
-    repeatCount: 1,
   },
 };
 
-function synthesiseNote(frequencyHz, durationSeconds, decayRate) {
-  return Array.from({ length: Math.round(durationSeconds * SAMPLE_RATE_HZ) }, (_, index) => {
-    const seconds = index / SAMPLE_RATE_HZ;
+function synthesiseNote(frequencyHz, durationSeconds, decayRate, sampleRateHz) {
+  return Array.from({ length: Math.round(durationSeconds * sampleRateHz) }, (_, index) => {
+    const seconds = index / sampleRateHz;
     const phase = 2 * Math.PI * frequencyHz * seconds;
     const wave = 0.75 * Math.sin(phase) + 0.25 * Math.sin(2 * phase);
     // Fading both ends prevents a click.
     const fade = Math.min(1, seconds / FADE_SECONDS, (durationSeconds - seconds) / FADE_SECONDS);
     return Math.round(PEAK_AMPLITUDE * wave * fade * Math.exp(-decayRate * seconds));
   });
+}
+
+function synthesisePhrase({ notes, decayRate }, sampleRateHz) {
+  return notes.flatMap(([hz, seconds]) => synthesiseNote(hz, seconds, decayRate, sampleRateHz));
 }
 
 /** Encodes 16-bit mono PCM, which both platforms accept as a notification sound. */
@@ -68,8 +77,8 @@ function encodeWav(samples) {
   header.writeUInt32LE(16, 16); // Format chunk size
   header.writeUInt16LE(1, 20); // PCM
   header.writeUInt16LE(1, 22); // Channel count
-  header.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-  header.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
+  header.writeUInt32LE(WAV_SAMPLE_RATE_HZ, 24);
+  header.writeUInt32LE(WAV_SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
   header.writeUInt16LE(BYTES_PER_SAMPLE, 32);
   header.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
   header.write('data', 36);
@@ -77,8 +86,19 @@ function encodeWav(samples) {
   return Buffer.concat([header, data]);
 }
 
-for (const [name, { notes, decayRate, repeatCount }] of Object.entries(SOUNDS)) {
-  const phrase = notes.flatMap(([hz, seconds]) => synthesiseNote(hz, seconds, decayRate));
-  const samples = Array(repeatCount).fill(phrase).flat();
-  writeFileSync(new URL(`../assets/sounds/${name}.wav`, import.meta.url), encodeWav(samples));
+/** Encodes mono MP3, since browsers download audio without content encoding. */
+function encodeMp3(samples) {
+  const encoder = new Mp3Encoder(1, MP3_SAMPLE_RATE_HZ, MP3_BITRATE_KBPS);
+  return Buffer.from([...encoder.encodeBuffer(Int16Array.from(samples)), ...encoder.flush()]);
+}
+
+function writeSound(fileName, data) {
+  writeFileSync(new URL(`../assets/sounds/${fileName}`, import.meta.url), data);
+}
+
+for (const [name, sound] of Object.entries(SOUNDS)) {
+  writeSound(`${name}.mp3`, encodeMp3(synthesisePhrase(sound, MP3_SAMPLE_RATE_HZ)));
+  if (!sound.notificationRepeatCount) continue;
+  const phrase = synthesisePhrase(sound, WAV_SAMPLE_RATE_HZ);
+  writeSound(`${name}.wav`, encodeWav(Array(sound.notificationRepeatCount).fill(phrase).flat()));
 }

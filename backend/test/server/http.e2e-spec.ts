@@ -1,17 +1,22 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { useTestServer } from '../support';
 
 const webAppDirectory = mkdtempSync(join(tmpdir(), 'adey-web-'));
-const server = useTestServer({
-  settings: { webAppDirectory, trustedProxyCount: 1, authRequestsPerIpPerMinute: 2 },
-});
+const BUNDLE = 'start();'.repeat(1000);
+const BROTLI_BUNDLE = brotliCompressSync(BUNDLE);
 
+// The server lists the precompressed files when it starts.
 beforeAll(() => {
   mkdirSync(join(webAppDirectory, '_expo'));
   writeFileSync(join(webAppDirectory, 'index.html'), '<title>Adey</title>');
-  writeFileSync(join(webAppDirectory, '_expo/bundle.js'), 'start();'.repeat(1000));
+  writeFileSync(join(webAppDirectory, '_expo/bundle.js'), BUNDLE);
+  writeFileSync(join(webAppDirectory, '_expo/bundle.js.br'), BROTLI_BUNDLE);
+});
+const server = useTestServer({
+  settings: { webAppDirectory, trustedProxyCount: 1, authRequestsPerIpPerMinute: 2 },
 });
 afterAll(() => rmSync(webAppDirectory, { recursive: true }));
 
@@ -28,6 +33,16 @@ describe('the web app', () => {
     await server.anonymous
       .get('/app/_expo/bundle.js')
       .expect('Content-Encoding', 'gzip')
+      .expect('Cache-Control', /immutable/);
+  });
+
+  it('sends the precompressed bundle to a browser that accepts Brotli', async () => {
+    await server.anonymous
+      .get('/app/_expo/bundle.js')
+      .set('Accept-Encoding', 'gzip, deflate, br, zstd')
+      .expect('Content-Encoding', 'br')
+      .expect('Content-Length', String(BROTLI_BUNDLE.length))
+      .expect('Content-Type', /javascript/)
       .expect('Cache-Control', /immutable/);
   });
 

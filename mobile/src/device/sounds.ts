@@ -1,9 +1,9 @@
 import * as Haptics from 'expo-haptics';
 import { Vibration } from 'react-native';
 
-import alarmSound from '../../assets/sounds/alarm.wav';
-import chimeSound from '../../assets/sounds/chime.wav';
-import offerSound from '../../assets/sounds/offer.wav';
+import alarmSound from '../../assets/sounds/alarm.mp3';
+import chimeSound from '../../assets/sounds/chime.mp3';
+import offerSound from '../../assets/sounds/offer.mp3';
 import { playAudio } from './audioPlayer';
 import { VIBRATION_PATTERN_MS } from './notificationTypes';
 

@@ -1,4 +1,4 @@
-declare module '*.wav' {
+declare module '*.mp3' {
   const assetId: number;
   export default assetId;
 }
