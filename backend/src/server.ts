@@ -11,7 +11,7 @@ import { Refusal } from './common/refusal';
 import { logRequest } from './common/request-log';
 import { createSecurityHeaders } from './common/security-headers';
 import type { Settings } from './common/settings';
-import { createWebAppRouter } from './common/web-app';
+import { serveWebApp } from './common/web-app';
 import { migrateDatabase } from './database/migrate';
 
 export const MAX_JSON_BODY_BYTES = 128 * 1024;
@@ -50,7 +50,8 @@ export async function createServer(
   app.use(logRequest, createSecurityHeaders(settings));
   // Any origin is safe here: a session travels in a header that a browser never adds by itself.
   app.enableCors({ maxAge: CORS_MAX_AGE_SECONDS, exposedHeaders: ['Content-Disposition'] });
-  app.use(createWebAppRouter(settings.webAppDirectory), disableCaching, refuseUnknownMultipart);
+  serveWebApp(app.getHttpAdapter().getInstance(), settings.webAppDirectory);
+  app.use(disableCaching, refuseUnknownMultipart);
   app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
   serveOpenApi(app);
   return app;

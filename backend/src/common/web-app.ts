@@ -1,5 +1,5 @@
 import compression from 'compression';
-import { Router, static as serveStatic } from 'express';
+import { Router, static as serveStatic, type Express } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 import { join } from 'node:path';
 
@@ -11,17 +11,22 @@ const HASHED_FILE_OPTIONS = {
   serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
 };
 
-/** Serves the app's web export at /app/. Any page path gets index.html, so that reloads work. */
-export function createWebAppRouter(directory: string): Router {
+/** Any page path gets index.html, so that reloads work. */
+function createWebAppRouter(directory: string): Router {
   const router = Router();
-  router.get('/', (_request, response) => response.redirect('/app/'));
-  router.use('/app', compression());
+  router.use(compression());
   for (const name of HASHED_DIRECTORIES) {
-    router.use(`/app/${name}`, expressStaticGzip(join(directory, name), HASHED_FILE_OPTIONS));
+    router.use(`/${name}`, expressStaticGzip(join(directory, name), HASHED_FILE_OPTIONS));
   }
-  router.use('/app', serveStatic(directory));
-  router.get('/app/*page', (_request, response) => {
+  router.use(serveStatic(directory));
+  router.get('/*page', (_request, response) => {
     response.sendFile('index.html', { root: directory });
   });
   return router;
+}
+
+/** The router is mounted at its path, so that API requests never enter it. */
+export function serveWebApp(express: Express, directory: string): void {
+  express.get('/', (_request, response) => response.redirect('/app/'));
+  express.use('/app', createWebAppRouter(directory));
 }
