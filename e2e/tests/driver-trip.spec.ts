@@ -120,6 +120,34 @@ test('with reduced motion, Accept is reachable for two offers in a row', async (
   await acceptOffer(page);
 });
 
+test('an offer closes the menu, which opens again afterwards', async ({ server, openApp }) => {
+  const passenger = await server.createPassenger();
+  const { page } = await openApp(await server.createDriver());
+  await goOnline(page);
+  await getButton(page, t('common.menu')).click();
+
+  await passenger.requestTrip();
+  await getButton(page, t('driver.offer.decline')).click();
+  await getButton(page, t('common.menu')).click();
+  await getButton(page, t('driver.earnings.title')).click();
+
+  await expect(page.getByText(t('driver.earnings.empty.title'))).toBeVisible();
+});
+
+test('in a short window, an offer scrolls to Accept', async ({ server, openApp }) => {
+  const passenger = await server.createPassenger();
+  const { page } = await openApp(await server.createDriver());
+  await goOnline(page);
+  await page.setViewportSize({ width: 320, height: 320 });
+
+  await passenger.requestTrip();
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('timer').hover();
+  await page.mouse.wheel(0, 500);
+
+  await expect(getButton(page, t('driver.offer.accept'))).toBeInViewport({ ratio: 1 });
+});
+
 test('only the right boarding PIN starts the trip', async ({ server, openApp }) => {
   const driver = await server.createDriver();
   const passenger = await server.createPassenger();

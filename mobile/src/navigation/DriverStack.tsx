@@ -19,8 +19,8 @@ import { ScheduledOffersScreen } from '../screens/Driver/ScheduledOffersScreen';
 import { ScheduleScreen } from '../screens/Driver/ScheduleScreen';
 import { TrustedContactsScreen } from '../screens/Safety/TrustedContactsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { useOffer } from '../store/offerStore';
-import { SideDrawer, type DrawerLayoutProps } from './SideDrawer';
+import { onOfferOpen } from '../store/offerStore';
+import { SideDrawer } from './SideDrawer';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<DriverParamList>();
@@ -37,10 +37,8 @@ export const driverLinkingScreens: PathConfigMap<DriverParamList> = {
   Settings: 'settings',
 };
 
-/** Subscribes to the offer here, so that an offer does not re-render the navigator. */
-function DriverDrawer(props: DrawerLayoutProps): ReactElement {
+export function DriverStack(): ReactElement {
   const { t } = useTranslation();
-  const offer = useOffer();
   const drawerItems = [
     { route: 'Earnings', label: t('driver.earnings.title'), icon: Wallet },
     { route: 'ScheduledOffers', label: t('driver.preOrders.title'), icon: CalendarClock },
@@ -49,15 +47,13 @@ function DriverDrawer(props: DrawerLayoutProps): ReactElement {
     { route: 'TrustedContacts', label: t('safety.contacts.title'), icon: UsersRound },
   ];
 
-  return <SideDrawer {...props} items={drawerItems} closeKey={offer?.id} />;
-}
-
-export function DriverStack(): ReactElement {
   return (
     <>
       <Stack.Navigator
         screenOptions={STACK_SCREEN_OPTIONS}
-        layout={(props) => <DriverDrawer {...props} />}
+        layout={(props) => (
+          <SideDrawer {...props} items={drawerItems} subscribeToInterruptions={onOfferOpen} />
+        )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Application" component={ApplicationScreen} />

@@ -17,6 +17,7 @@ import { DrawerContext } from '../hooks/useDrawer';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useCurrentUser } from '../store/sessionStore';
 import { colors, spacing } from '../theme';
+import type { Unsubscribe } from '../utils/emitter';
 
 interface DrawerItem {
   route: string;
@@ -25,30 +26,32 @@ interface DrawerItem {
   badge?: ReactElement;
 }
 
-/** What a navigator passes to its `layout` prop. */
-export interface DrawerLayoutProps {
+/** `navigation` and `children` come from a navigator's `layout` prop. */
+interface SideDrawerProps {
+  items: DrawerItem[];
+  /** Each interruption hides the drawer at once, without its slide. */
+  subscribeToInterruptions?: (listener: () => void) => Unsubscribe;
   navigation: { navigate: (route: string) => void };
   children: ReactNode;
 }
 
-interface SideDrawerProps extends DrawerLayoutProps {
-  items: DrawerItem[];
-  /** The drawer closes whenever this value changes. */
-  closeKey?: string;
-}
-
 export function SideDrawer({
   items,
-  closeKey,
+  subscribeToInterruptions,
   navigation,
   children,
 }: SideDrawerProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const controls = useMemo(() => ({ openDrawer: () => setIsOpen(true) }), []);
-  const closeDrawer = (): void => setIsOpen(false);
+  const [state, setState] = useState<'open' | 'closed' | 'interrupted'>('closed');
+  const isOpen = state === 'open';
+  const hiddenStyle = state === 'interrupted' && styles.hidden;
+  const controls = useMemo(() => ({ openDrawer: () => setState('open') }), []);
+  // The drawer also calls this when an interruption closes it.
+  const closeDrawer = (): void => setState((current) => (current === 'open' ? 'closed' : current));
   useHardwareBack(isOpen ? closeDrawer : undefined);
-  useEffect(() => setIsOpen(false), [closeKey]);
+  useEffect(() => {
+    if (isOpen) return subscribeToInterruptions?.(() => setState('interrupted'));
+  }, [isOpen, subscribeToInterruptions]);
 
   function openRoute(route: string): void {
     closeDrawer();
@@ -94,8 +97,8 @@ export function SideDrawer({
       drawerType="front"
       // An edge swipe belongs to the map and to the system's back gesture.
       swipeEnabled={isOpen}
-      drawerStyle={styles.drawer}
-      overlayStyle={styles.overlay}
+      drawerStyle={[styles.drawer, hiddenStyle]}
+      overlayStyle={[styles.overlay, hiddenStyle]}
       overlayAccessibilityLabel={t('common.closeMenu')}
       renderDrawerContent={renderContent}
     >
@@ -133,5 +136,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   drawer: { width: 280, backgroundColor: colors.sheet },
   overlay: { backgroundColor: colors.backdrop },
+  hidden: { backgroundColor: colors.transparent, pointerEvents: 'none' },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
 });

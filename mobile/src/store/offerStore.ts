@@ -25,6 +25,12 @@ export function useOffer(): Offer | null {
   return useOfferStore((state) => state.offer);
 }
 
+export function onOfferOpen(listener: () => void): Unsubscribe {
+  return useOfferStore.subscribe(({ offer }, previous) => {
+    if (offer && offer !== previous.offer) listener();
+  });
+}
+
 function hasExpired({ expiresAt }: Offer): boolean {
   return Date.parse(expiresAt) <= getServerNowMs();
 }

@@ -186,6 +186,16 @@ describe('an offer', () => {
     expect(screen.UNSAFE_getByType(CityMap).props.insets.bottom).toBe(340);
   });
 
+  it('closes the menu', async () => {
+    const server = await renderHome(createDriverServer({ isOnline: true }));
+    await pressButton(t('common.menu'));
+    expect(screen.getByText(t('driver.earnings.title'))).toBeOnTheScreen();
+
+    await sendOffer(server);
+
+    expect(screen.queryByText(t('driver.earnings.title'))).not.toBeOnTheScreen();
+  });
+
   it('brings her back from another screen', async () => {
     const server = createDriverServer({ isOnline: true });
     await renderApp(server, { path: 'earnings' });
