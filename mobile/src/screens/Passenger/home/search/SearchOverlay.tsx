@@ -9,6 +9,7 @@ import { Column } from '../../../../components/Flex';
 import { OverlayHeader } from '../../../../components/OverlayHeader';
 import { PlaceRow } from '../../../../components/Passenger/PlaceRow';
 import { PlaceSearchResults } from '../../../../components/Passenger/PlaceSearchResults';
+import { sheetStyles } from '../../../../components/sheetParts';
 import { useHardwareBack } from '../../../../hooks/useHardwareBack';
 import { useIsWideScreen } from '../../../../hooks/useIsWideScreen';
 import { useOwnStop } from '../../../../hooks/useOwnStop';
@@ -21,7 +22,7 @@ import {
   useBookingStore,
   type StopKind,
 } from '../../../../store/bookingStore';
-import { colors, radii, sizes, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { CurrentLocationRow } from './CurrentLocationRow';
 import { SavedPlaces } from './SavedPlaces';
 import { StopField } from './StopField';
@@ -65,12 +66,12 @@ export function SearchOverlay({ stopKind }: SearchOverlayProps): ReactElement {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={frame.y}
-      style={[styles.layer, isWideScreen && styles.wideLayer]}
+      style={[styles.layer, isWideScreen && sheetStyles.wideColumn]}
     >
       <View
         role="region"
         aria-label={t('passenger.search.title')}
-        style={[styles.sheet, { marginTop: insets.top + spacing.lg }]}
+        style={[sheetStyles.surface, styles.sheet, { marginTop: insets.top + spacing.lg }]}
       >
         <Column gap="sm" style={styles.header}>
           <OverlayHeader title={t('passenger.search.title')} onClose={closeSearch} />
@@ -118,16 +119,7 @@ export function SearchOverlay({ stopKind }: SearchOverlayProps): ReactElement {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },
-  wideLayer: { width: sizes.sheetMaxWidth, marginLeft: spacing.lg },
-  sheet: {
-    flex: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
+  sheet: { flex: 1 },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   list: { flexGrow: 1, paddingHorizontal: spacing.md },
   credit: { marginTop: 'auto', paddingTop: spacing.lg },
