@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.service';
-import { createPlaceholders, matchAny } from '../database/placeholders';
+import { matchAny } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
 import { buildRowJson } from '../database/row-json';
 import { sessions } from '../database/schema/sessions';
@@ -13,8 +13,6 @@ export interface StoredSession {
   user: UserRow | null;
 }
 
-const IS_REQUESTED_SESSION = matchAny(sessions.id, 'ids', 'uuid');
-
 const listSessionsQuery = definePreparedQuery('list_sessions', (db) =>
   db
     .select({
@@ -25,26 +23,24 @@ const listSessionsQuery = definePreparedQuery('list_sessions', (db) =>
     })
     .from(sessions)
     .leftJoin(users, eq(users.authSubject, sessions.contact))
-    .where(IS_REQUESTED_SESSION),
+    .where(matchAny(sessions.id, 'ids', 'uuid')),
 );
 
-const updateLastUseQuery = definePreparedQuery('update_session_last_use', (db) => {
-  // A locked session is being renewed or deleted already, and waiting for it could deadlock.
-  const unlockedIds = db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(IS_REQUESTED_SESSION)
-    .for('no key update', { skipLocked: true });
-  return db
+const updateLastUsesQuery = definePreparedQuery('update_session_last_uses', (db) =>
+  db
     .update(sessions)
-    .set(createPlaceholders(['lastUsedAt']))
-    .where(sql`${sessions.id} = any(array(${unlockedIds}))`);
-});
+    .set({ lastUsedAt: sql`greatest(${sessions.lastUsedAt}, used.at)` })
+    .from(sql`json_to_recordset(${sql.placeholder('uses')}) as used(id uuid, at timestamptz)`)
+    .where(eq(sessions.id, sql`used.id`)),
+);
 
 export function listSessions(db: Executor, ids: string[]): Promise<StoredSession[]> {
   return listSessionsQuery(db).execute({ ids });
 }
 
-export async function updateLastUse(db: Executor, ids: string[], lastUsedAt: Date): Promise<void> {
-  await updateLastUseQuery(db).execute({ ids, lastUsedAt });
+export async function updateLastUses(
+  db: Executor,
+  uses: { id: string; at: Date }[],
+): Promise<void> {
+  await updateLastUsesQuery(db).execute({ uses: JSON.stringify(uses) });
 }

@@ -1,4 +1,4 @@
-import { addMs, HOUR_MS, MINUTE_MS, SESSION_IDLE_TIMEOUT_MS } from '@adey/core';
+import { addMs, HOUR_MS, MINUTE_MS, SECOND_MS, SESSION_IDLE_TIMEOUT_MS } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { and, eq, gt, lte, notExists, sql } from 'drizzle-orm';
@@ -11,7 +11,7 @@ import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../database/database.service';
 import { sessions } from '../database/schema/sessions';
 import { users, type UserRow } from '../database/schema/users';
-import { listSessions, updateLastUse } from './session.queries';
+import { listSessions, updateLastUses } from './session.queries';
 
 export interface Session {
   id: string;
@@ -20,7 +20,7 @@ export interface Session {
   user: UserRow | null;
 }
 
-const LAST_USE_WRITE_INTERVAL_MS = MINUTE_MS;
+const LAST_USE_RESOLUTION_MS = MINUTE_MS;
 const MAX_VERIFIED_TOKENS = 30_000;
 
 export function getBearerToken(authorizationHeader: string | undefined): string | undefined {
@@ -35,6 +35,7 @@ export class SessionService implements OnModuleInit {
   readonly useSession = createBatcher<string, Session>((ids) => this.useSessions(ids));
   /** Only the signature check is cached. The session's row is read on every request. */
   private readonly sessionIdsByToken = new Map<string, string>();
+  private readonly unsavedUses = new Map<string, Date>();
 
   constructor(
     private readonly database: DatabaseService,
@@ -44,6 +45,11 @@ export class SessionService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    this.sweeper.registerTask({
+      name: 'save-session-uses',
+      intervalMs: SECOND_MS,
+      run: () => this.saveLastUses(),
+    });
     this.sweeper.registerTask({
       name: 'delete-expired-sessions',
       intervalMs: HOUR_MS,
@@ -96,18 +102,25 @@ export class SessionService implements OnModuleInit {
   }
 
   private async useSessions(ids: string[]): Promise<(Session | Refusal)[]> {
-    const { db } = this.database;
-    const expiryCutoff = this.getExpiryCutoff();
-    const rows = (await listSessions(db, ids)).filter((row) => row.lastUsedAt > expiryCutoff);
-    const now = this.clock.now();
-    const dueIds = rows
-      .filter((row) => now >= addMs(row.lastUsedAt, LAST_USE_WRITE_INTERVAL_MS))
-      .map((row) => row.id);
-    if (dueIds.length > 0) await updateLastUse(db, dueIds, now);
+    const rows = await listSessions(this.database.db, ids);
     const rowsById = new Map(rows.map((row) => [row.id, row]));
-    return ids.map(
-      (id) => rowsById.get(id) ?? new Refusal('unauthenticated', 'The session has ended'),
-    );
+    const now = this.clock.now();
+    const expiryCutoff = this.getExpiryCutoff();
+    return ids.map((id) => {
+      const row = rowsById.get(id);
+      if (!row || row.lastUsedAt <= expiryCutoff)
+        return new Refusal('unauthenticated', 'The session has ended');
+      if (now >= addMs(row.lastUsedAt, LAST_USE_RESOLUTION_MS)) this.unsavedUses.set(id, now);
+      return row;
+    });
+  }
+
+  /** One write for all sessions spares most requests a commit of their own. */
+  private async saveLastUses(): Promise<void> {
+    const uses = [...this.unsavedUses].map(([id, at]) => ({ id, at }));
+    if (uses.length === 0) return;
+    await updateLastUses(this.database.db, uses);
+    for (const { id } of uses) this.unsavedUses.delete(id);
   }
 
   private readSessionId(token = ''): string {
