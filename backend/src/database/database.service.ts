@@ -14,7 +14,7 @@ export interface Transaction {
   afterCommit(callback: CommitCallback): void;
 }
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 20;
 // Bounds the wait on a connection that has gone silent, below the app's 15 s timeout.
 const QUERY_TIMEOUT_MS = 12_000;
 // Frees the row locks of a server that was cut off in the middle of a transaction.
@@ -73,7 +73,8 @@ export class DatabaseService implements OnApplicationShutdown {
 
   /**
    * Runs `work` in a transaction, and again after a deadlock, so side effects belong in
-   * `afterCommit`. Lock rows in this order: user, trip, then any other.
+   * `afterCommit`. Lock rows in this order: user, trip, then any other. Statements that are
+   * started together share a round trip, and run in the order in which they were started.
    */
   async runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     for (let attempt = 1; ; attempt += 1) {

@@ -6,9 +6,10 @@ import {
   WIDE_SEARCH_RADIUS_KM,
 } from '@adey/core';
 import { and, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Executor } from '../database/database.service';
+import type { Executor, Transaction } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
-import { tripOffers } from '../database/schema/offers';
+import { buildRowJson } from '../database/row-json';
+import { tripOffers, type OfferRow } from '../database/schema/offers';
 import { driverPresence } from '../database/schema/presence';
 import { trips, type TripRow } from '../database/schema/trips';
 import { driverProfiles, users } from '../database/schema/users';
@@ -23,14 +24,12 @@ import {
 import { buildPairingFilter, PICKUP_LAT, PICKUP_LNG } from '../trips/trip.sql';
 import { IS_PENDING_OFFER } from './offer.queries';
 
-export interface Candidate {
-  driverId: string;
-  pickupKm: number;
-}
+type OfferTimes = Pick<OfferRow, 'sentAt' | 'expiresAt'>;
 
 // The two small radii do not change who is nearest. They keep a dense fleet to a few rows.
 const LOOKUP_RADII_KM = [0.3, 1.2, SEARCH_RADIUS_KM, WIDE_SEARCH_RADIUS_KM];
 
+const TRIP_ID = sql.placeholder('tripId');
 const NOW = sql`${sql.placeholder('now')}::timestamptz`;
 
 /** Whether the row of `trips` may be offered to a free driver who is `pickupKm` away. */
@@ -66,23 +65,31 @@ function buildOfferFilter(driverId: SQLWrapper, pickupKm: SQLWrapper): SQL | und
   );
 }
 
-const findCandidateQuery = definePreparedQuery('find_nearest_candidate', (db) => {
-  const driverId = sql<string>`nearby.driver_id`;
-  const pickupKm = sql<number>`nearby.km`;
+/** Selects the nearest driver in the cells who may be offered the trip. */
+function buildCandidateQuery(): SQL {
+  const pickupKm = buildDriverDistanceKm(sql.placeholder('lat'), sql.placeholder('lng'));
+  const canReceiveOffer = buildOfferFilter(sql`nearby.driver_id`, sql`nearby.km`);
   // `offset 0` keeps the filter above the sort, so that it stops at the first driver who passes.
-  const nearby = sql`(
-    select ${driverPresence.driverId}, ${buildDriverDistanceKm(sql.placeholder('lat'), sql.placeholder('lng'))} as km
-    from ${driverPresence} where ${IS_DRIVER_FREE} and ${IS_DRIVER_IN_CELLS}
-    order by km offset 0
-  ) as nearby`;
+  return sql`select * from (
+      select ${driverPresence.driverId}, ${pickupKm} as km from ${driverPresence}
+      where ${IS_DRIVER_FREE} and ${IS_DRIVER_IN_CELLS} order by km offset 0
+    ) as nearby
+    where (select ${canReceiveOffer} from ${trips} where ${trips.id} = ${TRIP_ID})
+    order by km limit 1`;
+}
+
+/** Returns no row without a candidate, and a null offer when a concurrent search took her. */
+const offerToNearestQuery = definePreparedQuery('offer_to_nearest_driver', (db) => {
+  const insertOffer = sql`insert into ${tripOffers} (trip_id, driver_id, pickup_km, sent_at, expires_at)
+    select ${TRIP_ID}, driver_id, km, ${NOW}, ${sql.placeholder('expiresAt')} from candidate
+    on conflict do nothing returning *`;
   return db
-    .select({ driverId, pickupKm })
-    .from(nearby)
-    .where(
-      sql`(select ${buildOfferFilter(driverId, pickupKm)} from ${trips} where ${trips.id} = ${sql.placeholder('tripId')})`,
+    .with(
+      db.$with('candidate', {}).as(buildCandidateQuery()),
+      db.$with('offer', {}).as(insertOffer),
     )
-    .orderBy(pickupKm)
-    .limit(1);
+    .select({ offer: buildRowJson(tripOffers) })
+    .from(sql`candidate left join offer as ${tripOffers} on true`);
 });
 
 const CAN_RECEIVE_OFFER = and(
@@ -110,16 +117,27 @@ function getTimeParameters(now: Date): Record<string, unknown> {
   return { now, freshSince: getFreshSince(now), today: getAddisDay(now) };
 }
 
-export async function findNearestCandidate(
-  db: Executor,
+/** Inserts an offer of a locked trip to the nearest driver who may have it, if there is one. */
+export async function insertNearestOffer(
+  tx: Transaction,
   trip: TripRow,
-  now: Date,
-): Promise<Candidate | undefined> {
-  const parameters = { ...getTimeParameters(now), ...trip.pickup, tripId: trip.id };
+  times: OfferTimes,
+): Promise<OfferRow | undefined> {
+  const parameters = {
+    ...getTimeParameters(times.sentAt),
+    ...times,
+    ...trip.pickup,
+    tripId: trip.id,
+  };
   for (const radiusKm of LOOKUP_RADII_KM) {
     const cells = listCellsAround(trip.pickup, radiusKm);
-    const [candidate] = await findCandidateQuery(db).execute({ ...parameters, radiusKm, cells });
-    if (candidate) return candidate;
+    const [candidate] = await offerToNearestQuery(tx.db).execute({
+      ...parameters,
+      radiusKm,
+      cells,
+    });
+    // A driver whom another search took drops out of the next query.
+    if (candidate) return candidate.offer ?? insertNearestOffer(tx, trip, times);
   }
   return undefined;
 }

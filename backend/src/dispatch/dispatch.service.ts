@@ -10,11 +10,10 @@ import { TripBookingService } from '../trips/trip-booking.service';
 import { loadTripDetails, type TripDetails } from '../trips/trip-details';
 import { TripTransitionService, type TripTransition } from '../trips/trip-transition.service';
 import { lockTrip } from '../trips/trip.queries';
-import { findNearestCandidate } from './candidate.queries';
+import { insertNearestOffer } from './candidate.queries';
 import {
   findPendingDriverOffer,
   findPendingTripOffer,
-  insertOffer,
   setOfferResponse,
   type ClosedResponse,
 } from './offer.queries';
@@ -84,14 +83,8 @@ export class DispatchService implements OnModuleInit {
     const sentAt = this.clock.now();
     const offerDeadline = addMs(sentAt, OFFER_TIMEOUT_MS);
     const expiresAt = offerDeadline < trip.searchExpiresAt ? offerDeadline : trip.searchExpiresAt;
-
-    // The insert fails when a concurrent search took the candidate, who then drops out of the query.
-    let offer: OfferRow | undefined;
-    while (!offer) {
-      const candidate = await findNearestCandidate(tx.db, trip, sentAt);
-      if (!candidate) return;
-      offer = await insertOffer(tx, { ...candidate, tripId: trip.id, sentAt, expiresAt });
-    }
+    const offer = await insertNearestOffer(tx, trip, { sentAt, expiresAt });
+    if (!offer) return;
     const { driverId } = offer;
     const view = toOfferView(offer, trip);
     tx.afterCommit(() => {

@@ -17,14 +17,6 @@ const IS_REQUESTED_OFFER = eq(tripOffers.id, sql.placeholder('id'));
 const IS_DRIVER_OFFER = eq(tripOffers.driverId, sql.placeholder('driverId'));
 const IS_TRIP_OFFER = eq(tripOffers.tripId, sql.placeholder('tripId'));
 
-const insertOfferQuery = definePreparedQuery('insert_offer', (db) =>
-  db
-    .insert(tripOffers)
-    .values(createPlaceholders(['tripId', 'driverId', 'pickupKm', 'sentAt', 'expiresAt']))
-    .onConflictDoNothing()
-    .returning(),
-);
-
 const lockOfferedTripQuery = definePreparedQuery('lock_offered_trip', (db) =>
   db
     .select({ offer: buildRowJson(tripOffers), trip: TRIP_ROW })
@@ -48,15 +40,6 @@ const setResponseQuery = definePreparedQuery('set_offer_response', (db) =>
     .set(createPlaceholders(['response']))
     .where(and(IS_REQUESTED_OFFER, IS_PENDING_OFFER)),
 );
-
-/** Returns undefined when the driver or the trip already has a pending offer. */
-export async function insertOffer(
-  tx: Transaction,
-  values: Omit<OfferRow, 'id' | 'response'>,
-): Promise<OfferRow | undefined> {
-  const [offer] = await insertOfferQuery(tx.db).execute(values);
-  return offer;
-}
 
 /** Throws `not_found` unless the offer was sent to this driver. */
 export async function lockOfferedTrip(

@@ -40,8 +40,10 @@ export class OffersService {
 
   acceptOffer(driverId: string, offerId: string): Promise<Trip> {
     return this.database.runTransaction(async (tx) => {
-      const car = await lockEligibleDriver(tx, driverId, this.clock.now());
-      const { offer, trip } = await lockOfferedTrip(tx, offerId, driverId);
+      const [car, { offer, trip }] = await Promise.all([
+        lockEligibleDriver(tx, driverId, this.clock.now()),
+        lockOfferedTrip(tx, offerId, driverId),
+      ]);
       if (trip.driverId === driverId) return loadTripView(tx.db, trip, driverId);
 
       const accepted =

@@ -18,7 +18,7 @@ const listLimitingTripsQuery = definePreparedQuery('list_booking_limit_trips', (
     .select({ trip: TRIP_ROW })
     .from(trips)
     .where(
-      sql`${trips.passengerId} = ${sql.placeholder('passengerId')} and ${trips.id} <> ${sql.placeholder('id')} and (
+      sql`${trips.passengerId} = ${sql.placeholder('passengerId')} and (
       ${trips.endedAt} is null or (
         ${trips.endedAt} >= ${sql.placeholder('cancelledSince')}
         and ${trips.cancelledBy} = 'passenger' and ${trips.driverId} is not null
@@ -57,17 +57,24 @@ function assertImmediateTripAllowed(openTrips: TripRow[], hasRider: boolean): vo
   if (liveTrip) throw new Refusal('live_trip_exists', `Trip ${liveTrip.id} is still live`);
 }
 
-/** Checks a new trip against the passenger's others. Her user row must be locked by `tx`. */
-export async function assertWithinBookingLimits(
+/** A passenger's open trips and recent cancels. Her user row must be locked by `tx`. */
+export async function listLimitingTrips(
   tx: Transaction,
-  { id, passengerId, scheduledFor, riderPhone, createdAt: now }: TripRow,
-): Promise<void> {
+  passengerId: string,
+  now: Date,
+): Promise<TripRow[]> {
   const rows = await listLimitingTripsQuery(tx.db).execute({
-    id,
     passengerId,
     cancelledSince: addMs(now, -CANCEL_COUNT_WINDOW_MS - BOOKING_PAUSE_MS),
   });
-  const tripRows = rows.map(({ trip }) => trip);
+  return rows.map(({ trip }) => trip);
+}
+
+/** Checks a new trip against the result of `listLimitingTrips`. */
+export function assertWithinBookingLimits(
+  { scheduledFor, riderPhone, createdAt: now }: TripRow,
+  tripRows: TripRow[],
+): void {
   const cancelTimes = tripRows.flatMap(({ endedAt }) => endedAt ?? []);
   if (isBookingPaused(cancelTimes, now)) {
     throw new Refusal(

@@ -22,7 +22,7 @@ import { toFareRates } from '../fares/fares.service';
 import { PlacesService } from '../places/places.service';
 import { assertInsideServiceArea } from '../places/service-area';
 import { generatePin } from './boarding-pin.service';
-import { assertWithinBookingLimits } from './booking-limits';
+import { assertWithinBookingLimits, listLimitingTrips } from './booking-limits';
 import type { TripDetails } from './trip-details';
 import { TripPublisherService } from './trip-publisher.service';
 import { loadTripView } from './trip-view-loader';
@@ -77,10 +77,14 @@ export class TripBookingService {
   ) {}
 
   /** The booker is the passenger, or an operator who books for a caller. */
-  async createTrip({ id: bookerId }: UserRow, request: CreateTripDto): Promise<Trip> {
+  async createTrip({ id: bookerId, role }: UserRow, request: CreateTripDto): Promise<Trip> {
     assertInsideServiceArea({ pickup: request.pickup, destination: request.destination });
     return this.database.runTransaction(async (tx) => {
-      const { booker, fareRates } = await lockActiveBooker(tx, bookerId);
+      const [{ booker, fareRates }, limitingTrips] = await Promise.all([
+        lockActiveBooker(tx, bookerId),
+        // An operator books for many callers, so no limit applies to her.
+        role === 'passenger' ? listLimitingTrips(tx, bookerId, this.clock.now()) : [],
+      ]);
       const newTrip = this.buildTrip(booker.id, request, fareRates);
       // The insert comes before the checks, so that a repeated request is never refused by them.
       const trip = await insertTrip(tx, newTrip, { actor: booker.role, actorId: booker.id });
@@ -88,7 +92,7 @@ export class TripBookingService {
         return loadTripView(tx.db, await getOwnTrip(tx.db, request.id, booker.id), booker.id);
 
       assertWithinPreOrderWindow(trip);
-      if (booker.role === 'passenger') await assertWithinBookingLimits(tx, trip);
+      assertWithinBookingLimits(trip, limitingTrips);
       const details = { ...trip, passenger: booker, driver: null };
       this.publisher.publishDetails(tx, details);
       await this.bookingHook.callListeners(tx, details);
