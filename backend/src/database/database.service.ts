@@ -58,8 +58,8 @@ export class DatabaseService implements OnApplicationShutdown {
       // A closed connection loses its prepared plans.
       idleTimeoutMillis: 0,
       // JIT compilation costs far more than these short queries. The data is cached or on an SSD,
-      // so the planner should favour index scans.
-      options: '-c jit=off -c random_page_cost=1.1',
+      // so the planner should favour index scans. Starting parallel workers takes about 10 ms.
+      options: '-c jit=off -c random_page_cost=1.1 -c parallel_setup_cost=10000',
       query_timeout: QUERY_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     });

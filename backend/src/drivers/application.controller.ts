@@ -33,10 +33,10 @@ export class ApplicationController {
   ): Promise<DriverProfile> {
     const licencePhoto = files?.licencePhoto?.[0];
     const portrait = files?.portrait?.[0];
-    return this.applications.submitApplication(user.id, {
-      fields,
-      licenceJpeg: licencePhoto && (await encodePhoto(licencePhoto, 'licence')),
-      portraitJpeg: portrait && (await encodePhoto(portrait, 'portrait')),
-    });
+    const [licenceJpeg, portraitJpeg] = await Promise.all([
+      licencePhoto && encodePhoto(licencePhoto, 'licence'),
+      portrait && encodePhoto(portrait, 'portrait'),
+    ]);
+    return this.applications.submitApplication(user.id, { fields, licenceJpeg, portraitJpeg });
   }
 }

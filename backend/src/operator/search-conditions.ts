@@ -3,7 +3,7 @@ import { and, eq, isNotNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-
 import type { Executor } from '../database/database.service';
 import { trips } from '../database/schema/trips';
 import { driverProfiles, users } from '../database/schema/users';
-import { toDocumentKey, toNameQuery, toNameVector } from '../database/search-keys';
+import { toDocumentKey, toNameQuery } from '../database/search-keys';
 
 const MAX_LISTED_USER_IDS = 1000;
 const MIN_PHONE_DIGITS = 4;
@@ -77,10 +77,7 @@ export function matchParty(query: string): SQL {
 export function matchRider(query: string): SQL | undefined {
   const phone = normalizePhone(query);
   if (phone) return eq(trips.riderPhone, phone);
-  return and(
-    isNotNull(trips.riderName),
-    sql`${toNameVector(trips.riderName)} @@ ${toNameQuery(query)}`,
-  );
+  return and(isNotNull(trips.riderName), sql`${trips.riderNameVector} @@ ${toNameQuery(query)}`);
 }
 
 /** Matches the end of the plate that the car had at the time of the trip. */

@@ -10,7 +10,7 @@ import {
   type Page,
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gte, inArray, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { Keyset, PAGE_QUERY_LIMIT, toPage } from '../common/pagination';
 import { DatabaseService } from '../database/database.service';
 import { trips } from '../database/schema/trips';
@@ -94,40 +94,26 @@ export class TripSearchService {
   }
 
   private async listTrips(filter: SQL | undefined, query?: string): Promise<Page<OperatorTrip>> {
+    const search = query ? await this.planSearch(query) : undefined;
     const rows = await this.database.db
       .select()
       .from(trips)
-      .where(query ? inArray(trips.id, await this.searchTripIds(filter, query)) : filter)
-      .orderBy(...TRIP_KEYSET.order)
+      .where(and(filter, search?.condition))
+      .orderBy(...(search?.isRare ? [NEWEST_FIRST_BY_SORTING] : TRIP_KEYSET.order))
       .limit(PAGE_QUERY_LIMIT);
     const toView = await loadOperatorTripViewer(this.database.db, rows);
     return toPage(rows, ({ createdAt, id }) => ({ time: createdAt, id }), toView);
   }
 
-  /** Returns a page of matches by party and a page by rider or plate, which need different plans. */
-  private async searchTripIds(filter: SQL | undefined, query: string): Promise<string[]> {
-    const { db } = this.database;
-    const userIds = await findUserIds(db, matchUser(query));
-    const hasFewUsers = userIds !== null && userIds.length <= MAX_USERS_FOR_INDEX_LOOKUP;
-    const byParty = await db
-      .select({ id: trips.id, createdAt: trips.createdAt })
-      .from(trips)
-      .where(and(filter, userIds ? matchPartyIds(userIds) : matchParty(query)))
-      .orderBy(...(hasFewUsers ? [NEWEST_FIRST_BY_SORTING] : TRIP_KEYSET.order))
-      .limit(PAGE_QUERY_LIMIT);
-    const pageEnd = byParty[PAGE_QUERY_LIMIT - 1]?.createdAt;
-    const byRiderOrPlate = await db
-      .select({ id: trips.id })
-      .from(trips)
-      .where(
-        and(
-          filter,
-          pageEnd && gte(trips.createdAt, pageEnd),
-          or(matchRider(query), matchTripPlate(query)),
-        ),
-      )
-      .orderBy(NEWEST_FIRST_BY_SORTING)
-      .limit(PAGE_QUERY_LIMIT);
-    return [...byParty, ...byRiderOrPlate].map((trip) => trip.id);
+  private async planSearch(query: string): Promise<{ condition?: SQL; isRare: boolean }> {
+    const userIds = await findUserIds(this.database.db, matchUser(query));
+    return {
+      condition: or(
+        matchRider(query),
+        matchTripPlate(query),
+        userIds ? matchPartyIds(userIds) : matchParty(query),
+      ),
+      isRare: userIds !== null && userIds.length <= MAX_USERS_FOR_INDEX_LOOKUP,
+    };
   }
 }

@@ -11,10 +11,11 @@ export function buildTextCell(text: SQLWrapper): SQL {
 }
 
 /**
- * One line of CSV, in which a null is an empty cell. PostgreSQL writes the lines, because a month
- * of trips would occupy the event loop for over a second.
+ * Aggregates rows into lines of CSV, in which a null is an empty cell. PostgreSQL writes the lines,
+ * because a month of trips would occupy the event loop for over a second.
  */
-export function buildCsvLine(cellsByTitle: Record<string, SQLWrapper>): SQL<string> {
+export function buildCsvLines(cellsByTitle: Record<string, SQLWrapper>, order: SQL): SQL<string> {
   const cells = Object.values(cellsByTitle).map((cell) => sql`(${cell})::text`);
-  return sql`array_to_string(array[${sql.join(cells, sql`, `)}], ',', '')`;
+  const line = sql`array_to_string(array[${sql.join(cells, sql`, `)}], ',', '') || e'\\r\\n'`;
+  return sql`coalesce(string_agg(${line}, '' order by ${order}), '')`;
 }

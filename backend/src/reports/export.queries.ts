@@ -1,16 +1,17 @@
 import { ADDIS_TIME_ZONE, getAddisDay, listDays, type DayRange, type IsoDay } from '@adey/core';
-import { count, desc, eq, max, min, sql, sum, type Column, type SQL } from 'drizzle-orm';
+import { count, eq, max, min, sql, sum, type Column, type SQL } from 'drizzle-orm';
+import { Readable } from 'node:stream';
 import type { Executor } from '../database/database.service';
 import { trips } from '../database/schema/trips';
 import { driverProfiles, users } from '../database/schema/users';
-import { buildCsvLine, buildTextCell } from './csv.sql';
+import { buildCsvLines, buildTextCell } from './csv.sql';
 import { buildBookedTripsFilter, buildCompletedTripsFilter } from './day-range.sql';
 
 const PARALLEL_DAY_QUERIES = 3;
 
 export interface ExportTable {
   titles: string[];
-  readBatches(db: Executor, range: DayRange): AsyncIterable<{ line: string }[]>;
+  readChunks(db: Executor, range: DayRange): AsyncIterable<string>;
 }
 
 /** Addis Ababa time as `2027-03-01 09:30:00`, which spreadsheets read as a date. */
@@ -53,23 +54,22 @@ async function listDaysWithinHistory(db: Executor, range: DayRange): Promise<Iso
   return listDays({ from: getAddisDay(times.first), to: getAddisDay(times.last) });
 }
 
-function selectTripLines(db: Executor, day: IsoDay): Promise<{ line: string }[]> {
-  return db
-    .select({ line: buildCsvLine(TRIP_CELLS) })
+async function selectTripLines(db: Executor, day: IsoDay): Promise<string> {
+  const [row] = await db
+    .select({ lines: buildCsvLines(TRIP_CELLS, sql`${trips.createdAt}, ${trips.id}`) })
     .from(trips)
-    .where(buildBookedTripsFilter({ from: day, to: day }))
-    .orderBy(trips.createdAt, trips.id);
+    .where(buildBookedTripsFilter({ from: day, to: day }));
+  return row?.lines ?? '';
 }
 
 export const TRIPS_TABLE: ExportTable = {
   titles: Object.keys(TRIP_CELLS),
   // A few days at a time, so that memory does not grow with the range.
-  async *readBatches(db, range) {
-    const days = await listDaysWithinHistory(db, range);
-    for (let start = 0; start < days.length; start += PARALLEL_DAY_QUERIES) {
-      const nextDays = days.slice(start, start + PARALLEL_DAY_QUERIES);
-      yield* await Promise.all(nextDays.map((day) => selectTripLines(db, day)));
-    }
+  async *readChunks(db, range) {
+    yield* Readable.from(await listDaysWithinHistory(db, range)).map(
+      (day: IsoDay) => selectTripLines(db, day),
+      { concurrency: PARALLEL_DAY_QUERIES },
+    );
   },
 };
 
@@ -77,23 +77,33 @@ const DRIVER_TOTAL_CELLS = {
   driver_id: users.id,
   driver: buildTextCell(users.name),
   plate: buildTextCell(driverProfiles.plate),
-  trips: count(),
-  km: sql`round(sum(${trips.actualKm})::numeric, 2)`,
-  minutes: sum(trips.actualMin),
-  fares: sum(trips.finalFare),
+  trips: sql`totals.trip_count`,
+  km: sql`round(totals.km::numeric, 2)`,
+  minutes: sql`totals.minutes`,
+  fares: sql`totals.fares`,
   rating: sql`round(${users.ratingAvg}::numeric, 2)`,
 };
 
 export const DRIVER_TOTALS_TABLE: ExportTable = {
   titles: Object.keys(DRIVER_TOTAL_CELLS),
-  async *readBatches(db, range) {
-    yield await db
-      .select({ line: buildCsvLine(DRIVER_TOTAL_CELLS) })
+  async *readChunks(db, range) {
+    const totals = db
+      .select({
+        driverId: trips.driverId,
+        tripCount: count().as('trip_count'),
+        km: sum(trips.actualKm).as('km'),
+        minutes: sum(trips.actualMin).as('minutes'),
+        fares: sum(trips.finalFare).as('fares'),
+      })
       .from(trips)
-      .innerJoin(users, eq(users.id, trips.driverId))
-      .leftJoin(driverProfiles, eq(driverProfiles.userId, users.id))
       .where(buildCompletedTripsFilter(range))
-      .groupBy(users.id, driverProfiles.userId)
-      .orderBy(desc(DRIVER_TOTAL_CELLS.fares), users.id);
+      .groupBy(trips.driverId)
+      .as('totals');
+    const [row] = await db
+      .select({ lines: buildCsvLines(DRIVER_TOTAL_CELLS, sql`totals.fares desc, ${users.id}`) })
+      .from(totals)
+      .innerJoin(users, eq(users.id, totals.driverId))
+      .leftJoin(driverProfiles, eq(driverProfiles.userId, users.id));
+    yield row?.lines ?? '';
   },
 };

@@ -31,8 +31,6 @@ export class ExportService {
 
   private async *generateCsv(table: ExportTable, range: DayRange): AsyncIterable<string> {
     yield `${BYTE_ORDER_MARK}${table.titles.join(',')}\r\n`;
-    for await (const rows of table.readBatches(this.database.db, range)) {
-      yield rows.map(({ line }) => `${line}\r\n`).join('');
-    }
+    yield* table.readChunks(this.database.db, range);
   }
 }

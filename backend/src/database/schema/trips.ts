@@ -24,7 +24,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns';
-import { toDocumentKey, toNameVector } from '../search-keys';
+import { toDocumentKey, toNameVector, tsvector } from '../search-keys';
 import { users } from './users';
 
 export const tripStatusEnum = pgEnum('trip_status', TRIP_STATUSES);
@@ -46,6 +46,7 @@ export const trips = pgTable(
       .notNull()
       .references(() => users.id),
     riderName: text(),
+    riderNameVector: tsvector().generatedAlwaysAs(toNameVector(sql`rider_name`)),
     riderPhone: text(),
     driverId: uuid().references(() => users.id),
     /** The driver's car at assignment, so that a later change of car does not rewrite history. */
@@ -116,7 +117,7 @@ export const trips = pgTable(
       .on(table.createdAt)
       .where(sql`ended_at is null`),
     index('trips_by_rider_name')
-      .using('gin', toNameVector(sql`rider_name`))
+      .using('gin', table.riderNameVector)
       .where(sql`rider_name is not null`),
     index('trips_by_plate_suffix')
       .on(sql`reverse(${toDocumentKey(sql`car ->> 'plate'`)}) text_pattern_ops`)

@@ -75,6 +75,7 @@ export const driverProfiles = pgTable(
   },
   (table) => [
     index('driver_profiles_by_licence_no').on(toDocumentKey(sql`licence_no`)),
+    index('driver_profiles_by_plate').on(table.plateKey),
     index('driver_profiles_by_licence_photo').on(table.licencePhotoId),
     index('driver_profiles_pending')
       .on(table.submittedAt)
