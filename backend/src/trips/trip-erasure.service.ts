@@ -44,25 +44,27 @@ export class TripErasureService {
       .from(trips)
       .where(or(isBookedByUser, isDrivenByUser));
 
-    await db
-      .update(trips)
-      .set({
-        pickup: buildErasedStop(trips.pickup),
-        destination: buildErasedStop(trips.destination),
-        note: null,
-        riderName: null,
-        riderPhone: null,
-        pin: null,
-      })
-      .where(isBookedByUser);
-    await db.update(trips).set({ car: null }).where(isDrivenByUser);
-    await db.delete(tripPoints).where(inArray(tripPoints.tripId, bookedTripIds));
-    // Free text by either party, or by an operator, can name the user.
-    await db.update(ratings).set({ comment: null }).where(inArray(ratings.tripId, allTripIds));
-    await db
-      .update(tripTransitions)
-      .set({ reason: null })
-      .where(and(inArray(tripTransitions.tripId, allTripIds), isNotNull(tripTransitions.reason)));
-    await db.delete(driverPresence).where(eq(driverPresence.driverId, userId));
+    await Promise.all([
+      db
+        .update(trips)
+        .set({
+          pickup: buildErasedStop(trips.pickup),
+          destination: buildErasedStop(trips.destination),
+          note: null,
+          riderName: null,
+          riderPhone: null,
+          pin: null,
+        })
+        .where(isBookedByUser),
+      db.update(trips).set({ car: null }).where(isDrivenByUser),
+      db.delete(tripPoints).where(inArray(tripPoints.tripId, bookedTripIds)),
+      // Free text by either party, or by an operator, can name the user.
+      db.update(ratings).set({ comment: null }).where(inArray(ratings.tripId, allTripIds)),
+      db
+        .update(tripTransitions)
+        .set({ reason: null })
+        .where(and(inArray(tripTransitions.tripId, allTripIds), isNotNull(tripTransitions.reason))),
+      db.delete(driverPresence).where(eq(driverPresence.driverId, userId)),
+    ]);
   }
 }
