@@ -36,6 +36,6 @@ export function moveToward(from: LatLng, to: LatLng, km: number): Position {
 
 export function snapToPrivacyGrid({ lat, lng }: LatLng): LatLng {
   const snapDegrees = (degrees: number): number =>
-    Number((Math.round(degrees / PRIVACY_GRID_DEGREES) * PRIVACY_GRID_DEGREES).toFixed(4));
+    Math.round(Math.round(degrees / PRIVACY_GRID_DEGREES) * PRIVACY_GRID_DEGREES * 1e4) / 1e4;
   return { lat: snapDegrees(lat), lng: snapDegrees(lng) };
 }

@@ -117,7 +117,10 @@ export class SessionService implements OnModuleInit {
 
   /** One write for all sessions spares most requests a commit of their own. */
   private async saveLastUses(): Promise<void> {
-    const uses = [...this.unsavedUses].map(([id, at]) => ({ id, at }));
+    // Sorted by id, so that two servers lock shared sessions in the same order.
+    const uses = [...this.unsavedUses]
+      .map(([id, at]) => ({ id, at }))
+      .sort((first, second) => first.id.localeCompare(second.id));
     if (uses.length === 0) return;
     await updateLastUses(this.database.db, uses);
     for (const { id } of uses) this.unsavedUses.delete(id);

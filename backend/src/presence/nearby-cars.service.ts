@@ -1,6 +1,6 @@
 import { getDistanceKm, MAX_NEARBY_CARS, WIDE_SEARCH_RADIUS_KM, type LatLng } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { and } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
 import { DatabaseService } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
@@ -9,11 +9,11 @@ import { getCellCentre, listCellsAround } from './grid';
 import { getFreshSince, IS_DRIVER_FREE, IS_DRIVER_IN_CELLS } from './presence.sql';
 
 // A small radius is tried first, so that a dense fleet costs few rows.
-const LOOKUP_RADII_KM = [0.5, 2, WIDE_SEARCH_RADIUS_KM];
+const LOOKUP_RADII_KM = [0.8, 2.5, WIDE_SEARCH_RADIUS_KM];
 
 const listFreeCellsQuery = definePreparedQuery('list_free_driver_cells', (db) =>
   db
-    .select({ cell: driverPresence.gridCell })
+    .select({ cells: sql<number[] | null>`json_agg(${driverPresence.gridCell})` })
     .from(driverPresence)
     .where(and(IS_DRIVER_FREE, IS_DRIVER_IN_CELLS)),
 );
@@ -37,13 +37,15 @@ export class NearbyCarsService {
   }
 
   private async listCarsWithin(centre: LatLng, radiusKm: number): Promise<LatLng[]> {
-    const rows = await listFreeCellsQuery(this.database.db).execute({
+    const [row] = await listFreeCellsQuery(this.database.db).execute({
       cells: listCellsAround(centre, radiusKm),
       freshSince: getFreshSince(this.clock.now()),
     });
-    return rows
-      .map(({ cell }) => getCellCentre(cell))
-      .filter((car) => getDistanceKm(centre, car) <= radiusKm)
-      .sort((first, second) => getDistanceKm(centre, first) - getDistanceKm(centre, second));
+    return (row?.cells ?? [])
+      .map(getCellCentre)
+      .map((car) => ({ car, km: getDistanceKm(centre, car) }))
+      .filter(({ km }) => km <= radiusKm)
+      .sort((first, second) => first.km - second.km)
+      .map(({ car }) => car);
   }
 }

@@ -70,7 +70,7 @@ function findUploadRefusal(
 @Injectable()
 export class TripTrackService {
   /** Resolves once the points are committed. */
-  readonly addPoints = createBatcher<DriverUpload, void>(
+  readonly addPoints = createBatcher<DriverUpload, undefined>(
     (uploads) => this.storeUploads(uploads),
     UPLOAD_BATCH_INTERVAL_MS,
   );
