@@ -21,6 +21,17 @@ const QUERY_TIMEOUT_MS = 12_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
+const SESSION_SETTINGS = [
+  // JIT compilation costs far more than these short queries.
+  'jit=off',
+  // The data is cached or on an SSD, so the planner should favour index scans.
+  'random_page_cost=1.1',
+  // Starting parallel workers takes about 10 ms.
+  'parallel_setup_cost=10000',
+  // In other zones, an old time has an offset in seconds, which `Date` cannot parse.
+  'timezone=UTC',
+];
+
 function createExecutor(client: Pool | PoolClient): Executor {
   return drizzle({ client, casing: 'snake_case' });
 }
@@ -57,9 +68,7 @@ export class DatabaseService implements OnApplicationShutdown {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       // A closed connection loses its prepared plans.
       idleTimeoutMillis: 0,
-      // JIT compilation costs far more than these short queries. The data is cached or on an SSD,
-      // so the planner should favour index scans. Starting parallel workers takes about 10 ms.
-      options: '-c jit=off -c random_page_cost=1.1 -c parallel_setup_cost=10000',
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       query_timeout: QUERY_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     });
