@@ -92,6 +92,22 @@ export class TestServer {
     return (await this.api.database.query<Row>(sql, values)).rows;
   }
 
+  /** Inserts `count` copies of every trip. `changes` is SQL for a JSON object, and may use `index`. */
+  async copyTrips(count: number, changes: string): Promise<void> {
+    const storedColumns = await this.query<{ name: string }>(
+      `select quote_ident(column_name) as name from information_schema.columns
+       where table_name = 'trips' and is_generated = 'NEVER'`,
+    );
+    const columns = storedColumns.map(({ name }) => name).join(', ');
+    await this.query(
+      `insert into trips (${columns}) select ${columns} from (
+         select copy.* from trips, generate_series(1, $1::int) as index,
+           jsonb_populate_record(trips, ${changes}) as copy
+       ) as copies`,
+      [count],
+    );
+  }
+
   async getTime(): Promise<Date> {
     return new Date((await this.anonymous.get<Health>('/health')).now);
   }

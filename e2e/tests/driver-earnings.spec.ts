@@ -4,16 +4,13 @@ const TRIP_COUNT = 5000;
 
 /** Copies the only trip back in time, every two hours, each copy with a fare of 100 + its index. */
 async function seedHistory(server: TestServer) {
-  await server.query(
-    `insert into trips
-     select copy.* from trips, generate_series(1, $1::int) as index,
-       jsonb_populate_record(trips, jsonb_build_object(
-         'id', gen_random_uuid(),
-         'final_fare', 100 + index,
-         'created_at', trips.created_at - index * interval '2 hours',
-         'ended_at', trips.ended_at - index * interval '2 hours'
-       )) as copy`,
-    [TRIP_COUNT - 1],
+  await server.copyTrips(
+    TRIP_COUNT - 1,
+    `jsonb_build_object(
+      'id', gen_random_uuid(),
+      'final_fare', 100 + index,
+      'created_at', trips.created_at - index * interval '2 hours',
+      'ended_at', trips.ended_at - index * interval '2 hours')`,
   );
 }
 

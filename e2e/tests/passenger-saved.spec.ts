@@ -89,15 +89,15 @@ test('a history of 5,000 trips loads by page and renders only the rows in view',
   const passenger = await server.createPassenger();
   await server.createTrip({ passenger, driver: await server.createDriver(), status: 'completed' });
   // Each copy is one hour older than the last, and its fare is its index.
-  await server.query(`
-    insert into trips
-    select copy.* from trips, generate_series(1, 4999) as index,
-      jsonb_populate_record(trips, jsonb_build_object(
-        'id', md5(index::text)::uuid,
-        'final_fare', index,
-        'created_at', created_at - index * interval '1 hour',
-        'started_at', started_at - index * interval '1 hour',
-        'ended_at', ended_at - index * interval '1 hour')) as copy`);
+  await server.copyTrips(
+    4999,
+    `jsonb_build_object(
+      'id', md5(index::text)::uuid,
+      'final_fare', index,
+      'created_at', created_at - index * interval '1 hour',
+      'started_at', started_at - index * interval '1 hour',
+      'ended_at', ended_at - index * interval '1 hour')`,
+  );
   const { page } = await openApp(passenger, { path: 'bookings' });
   const rows = page.getByRole('button', { name: PIASSA });
   await rows.first().hover();
