@@ -51,7 +51,7 @@ function getReviewFlag(hasUsableTrack: boolean, fare: number, estFare: number): 
 export class MeterService {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns, for each trip that has any, the points that were not stored before, in time order. */
+  /** Returns the points that were not stored before, grouped by trip and in time order. */
   storePoints(uploads: TrackUpload[]): Promise<TrackUpload[]> {
     const points = uploads.flatMap(({ tripId, points }) =>
       points.map((point) => ({ tripId, ...point })),

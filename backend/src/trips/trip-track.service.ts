@@ -16,7 +16,7 @@ interface DriverUpload extends TrackUpload {
   driverId: string;
 }
 
-interface TrackedTrip extends Pick<
+interface UploadTrip extends Pick<
   TripRow,
   'id' | 'status' | 'claimed' | 'reviewFlag' | 'driverId' | 'passengerId'
 > {
@@ -27,7 +27,7 @@ interface TrackedTrip extends Pick<
 // A rush hour brings hundreds of uploads a second, which then share two statements and a commit.
 const UPLOAD_BATCH_INTERVAL_MS = 20;
 
-const listTrackedTripsQuery = definePreparedQuery('list_upload_trips', (db) =>
+const listUploadTripsQuery = definePreparedQuery('list_upload_trips', (db) =>
   db
     .select({
       id: trips.id,
@@ -47,7 +47,7 @@ const listTrackedTripsQuery = definePreparedQuery('list_upload_trips', (db) =>
 /** Points may overtake a queued Start or follow End, so both are accepted. */
 function findUploadRefusal(
   { tripId, driverId }: DriverUpload,
-  trip: TrackedTrip | undefined,
+  trip: UploadTrip | undefined,
 ): Refusal | undefined {
   if (trip?.driverId !== driverId) return createTripNotFound(tripId);
   // The operator who reviews a ride that started after its cancel needs its track.
@@ -89,7 +89,7 @@ export class TripTrackService {
   }
 
   private async storeUploads(uploads: DriverUpload[]): Promise<(Refusal | undefined)[]> {
-    const tripRows = await listTrackedTripsQuery(this.database.db).execute({
+    const tripRows = await listUploadTripsQuery(this.database.db).execute({
       tripIds: uploads.map(({ tripId }) => tripId),
     });
     const tripsById = new Map(tripRows.map((trip) => [trip.id, trip]));

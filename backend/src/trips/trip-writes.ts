@@ -5,14 +5,14 @@ import { isConstraintViolation } from '../database/database-errors';
 import type { Executor, Transaction } from '../database/database.service';
 import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
-import { buildRowJson } from '../database/row-json';
 import { driverPresence } from '../database/schema/presence';
 import { trips, tripTransitions, type TripRow } from '../database/schema/trips';
 import { users } from '../database/schema/users';
 import { TRANSITION_COLUMNS, type ChangeOrigin } from './trip-change';
 import { attachParties, indexParties, PARTY_FIELDS, type TripDetails } from './trip-details';
+import { TRIP_ROW } from './trip.queries';
 
-// Round trips are most of a ride's CPU time, so each write is one statement.
+// Each round trip costs CPU time in both processes, so each write is one statement.
 
 const NEW_TRIP_COLUMNS = [
   'id',
@@ -58,7 +58,7 @@ const insertTripQuery = definePreparedQuery('insert_trip', (db) => {
       .insert(trips)
       .values(createPlaceholders(NEW_TRIP_COLUMNS))
       .onConflictDoNothing({ target: trips.id })
-      .returning({ ...HISTORY_FIELDS, row: buildRowJson(trips).as('row') }),
+      .returning({ ...HISTORY_FIELDS, row: TRIP_ROW.as('row') }),
   );
   return db.with(trip, buildHistoryInsert(db)).select({ row: trip.row }).from(trip);
 });
