@@ -13,6 +13,7 @@ const FIRST_RELEASE_MIGRATION_COUNT = 2;
 const databaseUrl = getScratchDatabaseUrl('upgrade');
 const server = new TestServer({ databaseUrl });
 let releasedTrips: { id: string; rider_name: string | null }[];
+let releasedUsers: object[];
 
 async function migrateToFirstRelease() {
   const directory = mkdtempSync(join(tmpdir(), 'adey-migrations-'));
@@ -27,17 +28,31 @@ async function migrateToFirstRelease() {
   rmSync(directory, { recursive: true });
 }
 
-function listTrips() {
-  return runWithClient(databaseUrl, async (client) => {
-    return (await client.query('select * from trips order by created_at desc')).rows;
-  });
+function runQuery(text: string, values?: unknown[]) {
+  return runWithClient(databaseUrl, async (client) => (await client.query(text, values)).rows);
+}
+
+const listTrips = () => runQuery('select * from trips order by created_at desc');
+const listUsers = () => runQuery('select * from users order by id');
+
+function insertUsersWithEverySyllable() {
+  const syllables = Array.from({ length: 0x160 }, (_, index) =>
+    String.fromCharCode(0x1200 + index),
+  );
+  return runQuery(
+    `insert into users (role, name, phone, language, created_at)
+    select 'passenger', name, '', 'am', now() from unnest($1::text[]) as name`,
+    [[...syllables.map((syllable) => `በ${syllable}ር`), "Tsegné O'Phiqu-Woyssha Vea"]],
+  );
 }
 
 beforeAll(async () => {
   await createDatabase(databaseUrl);
   await migrateToFirstRelease();
   await seedHistory(databaseUrl, SMALL_HISTORY);
+  await insertUsersWithEverySyllable();
   releasedTrips = await listTrips();
+  releasedUsers = await listUsers();
   await server.start();
 });
 
@@ -50,6 +65,20 @@ describe("the first release's database", () => {
   it('keeps every value of every trip', async () => {
     expect(releasedTrips).toHaveLength(SMALL_HISTORY.tripCount);
     expect(await listTrips()).toMatchObject(releasedTrips);
+  });
+
+  it('keeps every value of every user, her search key included', async () => {
+    expect(await listUsers()).toEqual(releasedUsers);
+  });
+
+  it('keeps the indexes of the search keys', async () => {
+    const indexes = await runQuery(
+      "select indexname from pg_indexes where indexdef like '%name_vector%'",
+    );
+    expect(indexes.map(({ indexname }) => indexname).sort()).toEqual([
+      'trips_by_rider_name',
+      'users_by_name',
+    ]);
   });
 
   it("finds an earlier trip by its rider's name", async () => {
