@@ -1,8 +1,9 @@
 import { estimateEtaMinutes, isTripLive, type Position, type TripPosition } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService } from '../database/database.service';
+import { matchAny } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
 import { IS_LIVE_WITH_DRIVER, trips, type TripRow } from '../database/schema/trips';
 import { parsePosition } from '../presence/parse-position';
@@ -26,9 +27,7 @@ const listTrackedTripsQuery = definePreparedQuery('list_tracked_trips', (db) =>
       driverId: sql<string>`${trips.driverId}`,
     })
     .from(trips)
-    .where(
-      sql`${IS_LIVE_WITH_DRIVER} and ${trips.driverId} = any(${sql.placeholder('driverIds')})`,
-    ),
+    .where(and(IS_LIVE_WITH_DRIVER, matchAny(trips.driverId, 'driverIds', 'uuid'))),
 );
 
 export function toTripPosition(trip: TrackedTrip, position: Position): TripPosition {
