@@ -8,10 +8,15 @@ import {
   type LatLng,
   type TextLimits,
 } from '@adey/core';
-import { applyDecorators, type Type as Class } from '@nestjs/common';
+import type { Type as Class } from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
-import { Transform, Type } from 'class-transformer';
-import { IsOptional, ValidateBy, ValidateNested } from 'class-validator';
+import {
+  InvalidValue,
+  parseDto,
+  parseDtoList,
+  registerField,
+  type ValueParser,
+} from './dto-parser';
 
 export interface FieldOptions {
   /** An optional field may be absent or null. Both reach the handler as undefined. */
@@ -28,44 +33,20 @@ interface Range {
 /** One kind of field: how it is documented, normalised and checked. */
 interface FieldRule {
   schema: ApiPropertyOptions;
-  /** Returns the value for the handler, or an `InvalidValue`. `value` is never null or undefined. */
-  parse(value: unknown, isFromQuery: boolean): unknown;
+  parse: ValueParser;
 }
-
-/** Takes the place of a value that failed to parse, and carries the reason to the validator. */
-class InvalidValue {
-  constructor(readonly code: FieldErrorCode) {}
-}
-
-/** The class-transformer group of input from a query string, where every value is text. */
-export const QUERY_GROUP = 'query';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e-?\d+)?$/;
 const TIMESTAMP_PATTERN = /^[\d-]{10}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-]\d{2}:\d{2})$/;
 
-function defineField(rule: FieldRule, options: FieldOptions): PropertyDecorator {
+function defineField({ schema, parse }: FieldRule, options: FieldOptions): PropertyDecorator {
   const { optional = false, description, example } = options;
-  return applyDecorators(
-    ApiProperty({
-      ...rule.schema,
-      required: !optional,
-      description,
-      example,
-    } as ApiPropertyOptions),
-    Transform(({ value, options: { groups = [] } }) =>
-      value == null ? undefined : rule.parse(value, groups.includes(QUERY_GROUP)),
-    ),
-    ValidateBy({
-      name: 'field',
-      validator: {
-        validate: (value) => value !== undefined && !(value instanceof InvalidValue),
-        defaultMessage: (args) =>
-          args?.value instanceof InvalidValue ? args.value.code : 'required',
-      },
-    }),
-    ...(optional ? [IsOptional()] : []),
-  );
+  const documentation = { ...schema, required: !optional, description, example };
+  return (prototype, name) => {
+    ApiProperty(documentation as ApiPropertyOptions)(prototype, name);
+    registerField(prototype.constructor, { name: String(name), optional, parse });
+  };
 }
 
 function isBlankText(value: unknown): boolean {
@@ -184,13 +165,8 @@ export function BooleanField(options: FieldOptions = {}): PropertyDecorator {
 }
 
 export function ObjectField(dto: Class, options: FieldOptions = {}): PropertyDecorator {
-  const parse = (value: unknown): unknown =>
-    value instanceof dto ? value : new InvalidValue('invalid');
-  return applyDecorators(
-    defineField({ schema: { type: dto }, parse }, options),
-    Type(() => dto),
-    ValidateNested(),
-  );
+  const parse: ValueParser = (value, isFromQuery) => parseDto(dto, value, isFromQuery);
+  return defineField({ schema: { type: dto }, parse }, options);
 }
 
 export function ArrayField(
@@ -198,17 +174,13 @@ export function ArrayField(
   options: FieldOptions & { minItems?: number; maxItems: number },
 ): PropertyDecorator {
   const { minItems = 0, maxItems } = options;
-  const parse = (value: unknown): unknown => {
+  const parse: ValueParser = (value, isFromQuery) => {
     if (!Array.isArray(value)) return new InvalidValue('invalid');
     if (value.length < minItems) return new InvalidValue('too_short');
     if (value.length > maxItems) return new InvalidValue('too_long');
-    return value.every((item) => item instanceof itemDto) ? value : new InvalidValue('invalid');
+    return parseDtoList(itemDto, value, isFromQuery);
   };
-  return applyDecorators(
-    defineField({ schema: { type: [itemDto], minItems, maxItems }, parse }, options),
-    Type(() => itemDto),
-    ValidateNested(),
-  );
+  return defineField({ schema: { type: [itemDto], minItems, maxItems }, parse }, options);
 }
 
 export class LatLngDto implements LatLng {

@@ -13,7 +13,6 @@ import {
   type OpenTripGroup,
   type PeopleQueue,
 } from '@adey/core';
-import { OmitType } from '@nestjs/swagger';
 import {
   ContactField,
   DayField,
@@ -77,9 +76,9 @@ export class CallerQueryDto {
   phone!: string;
 }
 
-export class CallerTripDto extends OmitType(CreateTripDto, ['rider']) {
+export class CallerTripDto extends CreateTripDto {
   @ObjectField(RiderDto)
-  rider!: RiderDto;
+  override rider!: RiderDto;
 }
 
 export class ReasonDto {

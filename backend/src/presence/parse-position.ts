@@ -5,8 +5,8 @@ function isNumberInRange(value: unknown, min: number, max: number): value is num
 }
 
 /**
- * Returns null for a payload without valid coordinates. It runs thousands of times a second, so it
- * does not use class-validator. An invalid heading is dropped: phones report -1 when parked.
+ * Returns null for a payload without valid coordinates. An invalid heading is dropped: phones
+ * report -1 when parked.
  */
 export function parsePosition(payload: unknown): Position | null {
   if (typeof payload !== 'object' || payload === null) return null;
