@@ -2,7 +2,7 @@ import type { Position, PositionAcknowledgement } from '@adey/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Hook } from '../common/hook';
-import { SWEEP_INTERVAL_MS, SweeperService } from '../common/sweeper.service';
+import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService } from '../database/database.service';
 import { storePosition, storePositions, type DriverPosition } from './position.queries';
 
@@ -10,12 +10,15 @@ interface QueuedPosition extends DriverPosition {
   acknowledge?: PositionAcknowledgement;
 }
 
+// A batch's acknowledgements block the event loop, so batches are kept small.
+const FLUSH_INTERVAL_MS = 100;
+
 /** Stores the latest position of each driver, one statement per batch. */
 @Injectable()
 export class PositionWriterService implements OnModuleInit {
   /** Called with the stored positions of drivers who have a live trip. */
   readonly busyPositionsHook = new Hook<[DriverPosition[]]>();
-  private readonly queuedPositions = new Map<string, QueuedPosition>();
+  private queuedPositions = new Map<string, QueuedPosition>();
 
   constructor(
     private readonly database: DatabaseService,
@@ -26,7 +29,7 @@ export class PositionWriterService implements OnModuleInit {
   onModuleInit(): void {
     this.sweeper.registerTask({
       name: 'write-positions',
-      intervalMs: SWEEP_INTERVAL_MS,
+      intervalMs: FLUSH_INTERVAL_MS,
       run: () => this.flushQueue(),
     });
   }
@@ -48,7 +51,8 @@ export class PositionWriterService implements OnModuleInit {
   private async flushQueue(): Promise<void> {
     const positions = [...this.queuedPositions.values()];
     if (positions.length === 0) return;
-    this.queuedPositions.clear();
+    // After `clear`, V8 would keep every later entry alive until its next full collection.
+    this.queuedPositions = new Map();
     const { busyIds, notOnlineIds } = await storePositions(this.database.db, positions);
 
     const nowMs = this.clock.now().getTime();
