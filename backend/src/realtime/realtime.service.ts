@@ -1,4 +1,4 @@
-import type { ServerEventName, ServerEventPayloads } from '@adey/core';
+import { SECOND_MS, type ServerEventName, type ServerEventPayloads } from '@adey/core';
 import { Injectable, Logger } from '@nestjs/common';
 import { Server, type Socket } from 'socket.io';
 import { Adapters } from '../common/adapters';
@@ -9,6 +9,8 @@ export type SessionCloseCode = ServerEventPayloads['session:closed']['code'];
 
 const OPERATORS_ROOM = 'operators';
 const MAX_SOCKET_MESSAGE_BYTES = 16 * 1024;
+// The app detects a silent socket by itself, so pings only keep a proxy's 60 s timeout away.
+const PING_INTERVAL_MS = 45 * SECOND_MS;
 
 function getUserRoom(userId: string): string {
   return `user:${userId}`;
@@ -29,6 +31,7 @@ export class RealtimeService {
   readonly server = new Server({
     transports: ['websocket'],
     serveClient: false,
+    pingInterval: PING_INTERVAL_MS,
     maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
   });
   /** Called for each authenticated socket. Listeners attach their handlers synchronously. */
