@@ -82,8 +82,9 @@ export class PlacesService {
 
   /** Adds an address for the reader of each language. `address` stays as submitted. */
   localizeStop(stop: Stop): LocalizedStop {
+    const description = this.describePoint(stop);
     const text =
-      this.findTranslation(stop) ?? formatTypedAddress(stop.address, this.describePoint(stop));
+      this.findTranslation(stop, description) ?? formatTypedAddress(stop.address, description);
     return { ...toLocalizedStop(stop, text), address: stop.address };
   }
 
@@ -114,13 +115,13 @@ export class PlacesService {
   }
 
   /** Recognises an address that search or reverse geocoding gave out, in either language. */
-  private findTranslation(stop: Stop): LocalizedText | undefined {
+  private findTranslation(stop: Stop, description: LocalizedText): LocalizedText | undefined {
     const isSubmitted = ({ en, am }: LocalizedText): boolean =>
       en === stop.address || am === stop.address;
     const placeTexts = this.catalog
       .findNearbyPlaces(stop, NAMED_PLACE_RADIUS_KM)
       .filter(({ place }) => hasBothNames(place))
       .flatMap(({ place }) => [formatPlaceAddress(place), getPlaceName(place)]);
-    return [...placeTexts, this.describePoint(stop)].find(isSubmitted);
+    return [...placeTexts, description].find(isSubmitted);
   }
 }
