@@ -5,7 +5,7 @@ import { toUserView } from '../auth/user.view';
 import { Clock } from '../common/clock';
 import { Refusal } from '../common/refusal';
 import { DatabaseService, type Transaction } from '../database/database.service';
-import { driverProfiles, type DriverProfileRow, type UserRow } from '../database/schema/users';
+import { driverProfiles } from '../database/schema/users';
 import { PhotoStoreService } from '../photos/photo-store.service';
 import { RealtimeService } from '../realtime/realtime.service';
 import type { ApplicationDto } from './application.dto';
@@ -65,8 +65,14 @@ export class ApplicationService {
       } else {
         assertHasBothPhotos(submission);
       }
-      await this.saveLicenceAndCar(tx, userId, profile, submission);
-      const updatedUser = await this.saveNameAndPortrait(tx, user, submission);
+      const { fields, licenceJpeg, portraitJpeg } = submission;
+      const [licencePhotoId, portraitId] = await Promise.all([
+        this.replacePhoto(tx, userId, profile?.licencePhotoId ?? null, licenceJpeg),
+        this.replacePhoto(tx, userId, user.photoId, portraitJpeg),
+      ]);
+      await this.saveLicenceAndCar(tx, userId, fields, licencePhotoId);
+      const updatedUser = await updateUser(tx, user, { name: fields.name, photoId: portraitId });
+      tx.afterCommit(() => this.realtime.emitToUser(userId, 'account', toUserView(updatedUser)));
       return this.approvals.returnToPending(tx, updatedUser, 'application_changed');
     });
   }
@@ -74,12 +80,9 @@ export class ApplicationService {
   private async saveLicenceAndCar(
     tx: Transaction,
     userId: string,
-    profile: DriverProfileRow | undefined,
-    { fields: { name, ...fields }, licenceJpeg }: Submission,
+    { name, ...fields }: ApplicationDto,
+    licencePhotoId: string | null,
   ): Promise<void> {
-    const licencePhotoId = licenceJpeg
-      ? await this.photoStore.savePhoto(tx, userId, licenceJpeg, profile?.licencePhotoId)
-      : profile?.licencePhotoId;
     if (!licencePhotoId) throw new Error('An application needs a licence photo');
     const values = { ...fields, licencePhotoId, submittedAt: this.clock.now() };
     await tx.db
@@ -88,16 +91,13 @@ export class ApplicationService {
       .onConflictDoUpdate({ target: driverProfiles.userId, set: values });
   }
 
-  private async saveNameAndPortrait(
+  /** Returns the id of the new photo, or `storedId` when there is none. */
+  private async replacePhoto(
     tx: Transaction,
-    user: UserRow,
-    { fields, portraitJpeg }: Submission,
-  ): Promise<UserRow> {
-    const photoId = portraitJpeg
-      ? await this.photoStore.savePhoto(tx, user.id, portraitJpeg, user.photoId)
-      : user.photoId;
-    const updatedUser = await updateUser(tx, user, { name: fields.name, photoId });
-    tx.afterCommit(() => this.realtime.emitToUser(user.id, 'account', toUserView(updatedUser)));
-    return updatedUser;
+    userId: string,
+    storedId: string | null,
+    jpeg: Buffer | undefined,
+  ): Promise<string | null> {
+    return jpeg ? this.photoStore.savePhoto(tx, userId, jpeg, storedId) : storedId;
   }
 }
