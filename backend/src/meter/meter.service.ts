@@ -52,10 +52,11 @@ export class MeterService {
   constructor(private readonly database: DatabaseService) {}
 
   /** Returns the points that were not stored before, grouped by trip and in time order. */
-  storePoints(uploads: TrackUpload[]): Promise<TrackUpload[]> {
+  async storePoints(uploads: TrackUpload[]): Promise<TrackUpload[]> {
     const points = uploads.flatMap(({ tripId, points }) =>
       points.map((point) => ({ tripId, ...point })),
     );
+    if (points.length === 0) return [];
     return insertPointsQuery(this.database.db).execute({ points: JSON.stringify(points) });
   }
 
