@@ -1,7 +1,9 @@
 import { MAX_MESSAGES_PER_SENDER, MINUTE_MS, SECOND_MS } from '@adey/core';
 import { randomUUID } from 'node:crypto';
+import { incidents } from '../../src/database/schema/incidents';
 import {
   listMonitoredRides,
+  MONITOR_PAGE_SIZE,
   saveMonitorStates,
 } from '../../src/safety/ride-checks/ride-monitor.queries';
 import { useTestServer, type TestUser } from '../support';
@@ -165,6 +167,15 @@ describe('a silent phone', () => {
       { kind: 'silent_phone', tripId: trip.id },
     ]);
   });
+
+  it('is found on every ride when they fill more than a page', async () => {
+    const rideCount = MONITOR_PAGE_SIZE + 1;
+    for (let index = 0; index < rideCount; index++) await createRide('in_progress');
+
+    await server.advanceClock(4 * MINUTE_MS);
+
+    expect(await server.db.$count(incidents)).toBe(rideCount);
+  }, 120_000);
 
   it.each([
     ['leaves the queue if untaken', false, 0],

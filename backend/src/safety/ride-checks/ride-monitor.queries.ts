@@ -1,5 +1,5 @@
 import type { LatLng } from '@adey/core';
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database.service';
 import { driverPresence } from '../../database/schema/presence';
 import {
@@ -11,6 +11,7 @@ import { IS_LIVE_WITH_DRIVER, tripPoints, trips } from '../../database/schema/tr
 
 export interface MonitoredRide {
   id: string;
+  driverId: string;
   pickup: LatLng;
   destination: LatLng;
   startedAt: Date;
@@ -20,13 +21,22 @@ export interface MonitoredRide {
   newPoints: RideSample[] | null;
 }
 
+// A rush hour's thousands of rides, assessed at once, would hold up every offer.
+export const MONITOR_PAGE_SIZE = 200;
+
 const IS_IN_PROGRESS = and(IS_LIVE_WITH_DRIVER, eq(trips.status, 'in_progress'));
 const LATEST_SAMPLE_AT = sql`to_timestamp((${rideMonitors.state} #>> '{latestSamples,1,atMs}')::float8 / 1000)`;
 
-export function listMonitoredRides(db: Executor, now: Date): Promise<MonitoredRide[]> {
+/** Lists up to `MONITOR_PAGE_SIZE` rides, by driver. */
+export function listMonitoredRides(
+  db: Executor,
+  now: Date,
+  afterDriverId?: string,
+): Promise<MonitoredRide[]> {
   return db
     .select({
       id: trips.id,
+      driverId: sql<string>`${trips.driverId}`,
       pickup: trips.pickup,
       destination: trips.destination,
       startedAt: trips.statusChangedAt,
@@ -44,8 +54,9 @@ export function listMonitoredRides(db: Executor, now: Date): Promise<MonitoredRi
     .from(trips)
     .leftJoin(rideMonitors, eq(rideMonitors.tripId, trips.id))
     .leftJoin(driverPresence, eq(driverPresence.driverId, trips.driverId))
-    .where(IS_IN_PROGRESS)
-    .orderBy(trips.driverId);
+    .where(and(IS_IN_PROGRESS, afterDriverId ? gt(trips.driverId, afterDriverId) : undefined))
+    .orderBy(trips.driverId)
+    .limit(MONITOR_PAGE_SIZE);
 }
 
 export interface StateChange {

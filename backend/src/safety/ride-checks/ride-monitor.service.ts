@@ -11,6 +11,7 @@ import { assessRide, createMonitorState } from './ride-monitor';
 import {
   deleteEndedMonitors,
   listMonitoredRides,
+  MONITOR_PAGE_SIZE,
   saveMonitorStates,
   type MonitoredRide,
   type StateChange,
@@ -76,18 +77,23 @@ export class RideMonitorService implements OnModuleInit {
   }
 
   private async monitorRides(): Promise<void> {
-    const { db } = this.database;
-    const now = this.clock.now();
-    const updates = (await listMonitoredRides(db, now)).map((ride) => getRideUpdate(ride, now));
+    let rides: MonitoredRide[] = [];
+    do {
+      const now = this.clock.now();
+      rides = await listMonitoredRides(this.database.db, now, rides.at(-1)?.driverId);
+      await this.applyUpdates(rides.map((ride) => getRideUpdate(ride, now)));
+    } while (rides.length === MONITOR_PAGE_SIZE);
+    await deleteEndedMonitors(this.database.db);
+  }
 
+  private async applyUpdates(updates: RideUpdate[]): Promise<void> {
     await this.sweeper.processRows(updates.filter(needsAction), (update) =>
       this.database.runTransaction((tx) => this.applyUpdate(tx, update)),
     );
     await saveMonitorStates(
-      db,
+      this.database.db,
       updates.filter((update) => !needsAction(update)),
     );
-    await deleteEndedMonitors(db);
   }
 
   private async applyUpdate(tx: Transaction, update: RideUpdate): Promise<void> {
