@@ -1,76 +1,73 @@
 import { RATING_AVERAGE_SAMPLE_SIZE } from '@adey/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { createPlaceholders } from '../database/placeholders';
 import { definePreparedQuery } from '../database/prepared-query';
 import { ratings } from '../database/schema/ratings';
 import { trips } from '../database/schema/trips';
 import { users } from '../database/schema/users';
 
-const { tripId, fromUser, toUser, toUserStatus, ratingCount, stars, comment, createdAt } =
-  createPlaceholders([
-    'tripId',
-    'fromUser',
-    'toUser',
-    'toUserStatus',
-    'ratingCount',
-    'stars',
-    'comment',
-    'createdAt',
-  ]);
+type RatingRefusalCode = 'trip_not_completed' | 'rating_window_closed' | 'already_rated';
 
-/** Reads a trip of the rater with its other party. A trip without a driver yields its passenger. */
-export const findRatedTripQuery = definePreparedQuery('find_rated_trip', (db) =>
-  db
-    .select({
-      status: trips.status,
-      endedAt: trips.endedAt,
-      isRated: sql<boolean>`exists (
+const { tripId, fromUser, stars, comment, createdAt, endedSince } = createPlaceholders([
+  'tripId',
+  'fromUser',
+  'stars',
+  'comment',
+  'createdAt',
+  'endedSince',
+]);
+
+/** The other party of a trip of the rater. A trip without a driver yields its passenger. */
+const SELECT_RECIPIENT = sql`
+  select ${users.id}, ${users.status}, ${users.ratingCount}, case
+      when ${trips.status} <> 'completed' then 'trip_not_completed'
+      when ${trips.endedAt} < ${endedSince} then 'rating_window_closed'
+      when exists (
         select from ${ratings} where ${ratings.tripId} = ${trips.id} and ${ratings.fromUser} = ${fromUser}
-      )`,
-      toUser: users.id,
-      toUserStatus: users.status,
-      ratingCount: users.ratingCount,
-    })
-    .from(trips)
-    .innerJoin(
-      users,
-      sql`${users.id} = coalesce(nullif(${trips.driverId}, ${fromUser}), ${trips.passengerId})`,
+      ) then 'already_rated'
+    end as refusal_code
+  from ${trips}
+  join ${users} on ${users.id} = coalesce(nullif(${trips.driverId}, ${fromUser}), ${trips.passengerId})
+  where ${trips.id} = ${tripId} and ${fromUser} in (${trips.passengerId}, ${trips.driverId})`;
+
+// A statement does not see its own insert, so the new rating is joined to the earlier ones.
+const RATING_AVERAGE = sql`(
+  select avg(stars) from (
+    select ${stars}::smallint as stars union all (
+      select ${ratings.stars} from ${ratings} where ${ratings.toUser} = ${users.id}
+      order by ${ratings.createdAt} desc limit ${sql.raw(String(RATING_AVERAGE_SAMPLE_SIZE - 1))}
     )
-    .where(
-      and(eq(trips.id, tripId), sql`${fromUser} in (${trips.passengerId}, ${trips.driverId})`),
-    ),
-);
+  ) as latest_ratings
+)`;
+
+// An update that had to wait for the row checks its newest version, and then matches nothing.
+const UPDATE_RECIPIENT = sql`
+  update ${users} set rating_avg = ${RATING_AVERAGE}, rating_count = recipient.rating_count + 1
+  from recipient
+  where ${users.id} = recipient.id and refusal_code is null
+    and ${users.ratingCount} = recipient.rating_count and ${users.status} = recipient.status
+  returning ${users.id}, ${users.status}`;
+
+// A comment can name its recipient, so a deleted one gets none.
+const INSERT_RATING = sql`
+  insert into ${ratings} (trip_id, from_user, to_user, stars, comment, created_at)
+  select ${tripId}, ${fromUser}, id, ${stars}, case when status <> 'deleted' then ${comment} end, ${createdAt}
+  from updated`;
 
 /**
- * Updates the recipient's average and inserts the rating. Returns no row, and writes nothing, when
- * her rating count or status has changed since `findRatedTripQuery` read them.
+ * Inserts a rating and updates its recipient's average. Returns no row for someone else's trip.
+ * Writes nothing when it is refused, or when the recipient's rating count or status changes meanwhile.
  */
-export const addRatingQuery = definePreparedQuery('add_rating', (db) => {
-  // A statement does not see its own insert, so the new rating is joined to the earlier ones.
-  const ratingAvg = sql`(
-    select avg(stars) from (
-      select ${stars}::smallint as stars union all (
-        select ${ratings.stars} from ${ratings} where ${ratings.toUser} = ${users.id}
-        order by ${ratings.createdAt} desc limit ${sql.raw(String(RATING_AVERAGE_SAMPLE_SIZE - 1))}
-      )
-    ) as latest_ratings
-  )`;
-  const recipient = db.$with('recipient').as(
-    db
-      .update(users)
-      .set({ ratingAvg, ratingCount: sql`${users.ratingCount} + 1` })
-      .where(
-        and(
-          eq(users.id, toUser),
-          eq(users.ratingCount, ratingCount),
-          eq(users.status, toUserStatus),
-        ),
-      )
-      .returning({ id: users.id }),
-  );
-  const added = db.$with('added', {}).as(
-    sql`insert into ${ratings} (trip_id, from_user, to_user, stars, comment, created_at)
-      select ${tripId}, ${fromUser}, id, ${stars}, ${comment}, ${createdAt} from recipient`,
-  );
-  return db.with(recipient, added).select().from(recipient);
-});
+export const addRatingQuery = definePreparedQuery('add_rating', (db) =>
+  db
+    .with(
+      db.$with('recipient', {}).as(SELECT_RECIPIENT),
+      db.$with('updated', {}).as(UPDATE_RECIPIENT),
+      db.$with('added', {}).as(INSERT_RATING),
+    )
+    .select({
+      refusalCode: sql<RatingRefusalCode | null>`refusal_code`,
+      isAdded: sql<boolean>`exists (select from updated)`,
+    })
+    .from(sql`recipient`),
+);
