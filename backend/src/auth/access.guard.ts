@@ -5,11 +5,13 @@ import { DatabaseService } from '../database/database.service';
 import type { UserRow } from '../database/schema/users';
 import {
   ACCESS_RULE_KEY,
+  NEEDS_SESSION_KEY,
   SUSPENSION_EXCEPTION_KEY,
   type AccessRule,
   type AuthenticatedRequest,
   type SuspensionException,
 } from './access';
+import { CallerCacheService } from './caller-cache.service';
 import { getBearerToken, SessionService } from './session.service';
 import { createSuspendedRefusal, findFinishableTripIds } from './user.queries';
 
@@ -18,6 +20,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: SessionService,
+    private readonly callerCache: CallerCacheService,
     private readonly database: DatabaseService,
   ) {}
 
@@ -26,19 +29,36 @@ export class AccessGuard implements CanActivate {
     if (rule === 'public') return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const token = getBearerToken(request.headers.authorization);
-    request.session = await this.sessions.authenticateToken(token);
-    if (rule === 'session') return true;
+    const token = getBearerToken(request.headers.authorization) ?? '';
+    if (rule === 'session') {
+      request.session = await this.sessions.authenticateToken(token);
+      return true;
+    }
 
-    const { user } = request.session;
+    const needsSession = this.reflector.get<boolean>(NEEDS_SESSION_KEY, context.getHandler());
+    const cachedCaller = needsSession ? undefined : this.callerCache.findCaller(token);
+    request.caller = cachedCaller ?? (await this.loadAdmittedUser(token, request, context));
+    if (!rule.includes(request.caller.role)) {
+      throw new Refusal('wrong_role', `The route does not admit the role ${request.caller.role}`);
+    }
+    return true;
+  }
+
+  /** Also sets `request.session`. */
+  private async loadAdmittedUser(
+    token: string,
+    request: AuthenticatedRequest,
+    context: ExecutionContext,
+  ): Promise<UserRow> {
+    const { generation } = this.callerCache;
+    request.session = await this.sessions.authenticateToken(token);
+    const { user, renewalDueAt } = request.session;
     if (!user) throw new Refusal('sign_up_required', 'The session has no account yet');
     if (user.status === 'suspended' && !(await this.hasSuspensionException(user, context))) {
       throw createSuspendedRefusal();
     }
-    if (!rule.includes(user.role)) {
-      throw new Refusal('wrong_role', `The route does not admit the role ${user.role}`);
-    }
-    return true;
+    this.callerCache.addCaller(token, user, renewalDueAt, generation);
+    return user;
   }
 
   private async hasSuspensionException(user: UserRow, context: ExecutionContext): Promise<boolean> {

@@ -2,6 +2,7 @@ import type { Role } from '@adey/core';
 import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
 import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
 import type { Request } from 'express';
+import type { Caller } from './caller-cache.service';
 import type { Session } from './session.service';
 
 /** `session` admits a verified contact, with or without an account. */
@@ -12,6 +13,8 @@ export interface SuspensionException {
 }
 
 export interface AuthenticatedRequest extends Request {
+  caller: Caller;
+  /** Certain to be set only for a handler that takes `CurrentSession` or `CurrentUser`. */
   session: Session;
 }
 
@@ -19,6 +22,7 @@ type RouteDecorator = ClassDecorator & MethodDecorator;
 
 export const ACCESS_RULE_KEY = 'accessRule';
 export const SUSPENSION_EXCEPTION_KEY = 'suspensionException';
+export const NEEDS_SESSION_KEY = 'needsSession';
 
 function defineAccessRule(rule: AccessRule): RouteDecorator {
   return applyDecorators(
@@ -50,10 +54,22 @@ export function AllowSuspendedOnTrip(tripIdParam?: string): RouteDecorator {
   return SetMetadata<string, SuspensionException>(SUSPENSION_EXCEPTION_KEY, { tripIdParam });
 }
 
+/** Makes the guard read the session from the database for this handler. */
+const markNeedsSession: ParameterDecorator = (prototype, handlerName) => {
+  Reflect.defineMetadata(NEEDS_SESSION_KEY, true, Reflect.get(prototype, String(handlerName)));
+};
+
+/** The user's id and role, which the guard often knows without a query. */
+export const CurrentCaller = createParamDecorator(
+  (_data, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().caller,
+);
+
 export const CurrentSession = createParamDecorator(
   (_data, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().session,
+  [markNeedsSession],
 );
 
 export const CurrentUser = createParamDecorator(
   (_data, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().session.user,
+  [markNeedsSession],
 );

@@ -7,6 +7,7 @@ import { createSecretKey } from 'node:crypto';
 import { Settings } from '../common/settings';
 import { AccessGuard } from './access.guard';
 import { AuthController } from './auth.controller';
+import { CallerCacheService } from './caller-cache.service';
 import { SessionService } from './session.service';
 import { SignInCodeService } from './sign-in-code.service';
 
@@ -30,7 +31,12 @@ import { SignInCodeService } from './sign-in-code.service';
     }),
   ],
   controllers: [AuthController],
-  providers: [SessionService, SignInCodeService, { provide: APP_GUARD, useClass: AccessGuard }],
-  exports: [SessionService, SignInCodeService],
+  providers: [
+    CallerCacheService,
+    SessionService,
+    SignInCodeService,
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
+  exports: [CallerCacheService, SessionService, SignInCodeService],
 })
 export class AuthModule {}

@@ -11,6 +11,7 @@ import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../database/database.service';
 import { sessions } from '../database/schema/sessions';
 import { users, type UserRow } from '../database/schema/users';
+import { CallerCacheService } from './caller-cache.service';
 import { listSessions, updateLastUses } from './session.queries';
 
 export interface Session {
@@ -18,6 +19,8 @@ export interface Session {
   contact: string;
   /** Null until the contact signs up. */
   user: UserRow | null;
+  /** A use from this time on must be recorded. */
+  renewalDueAt: Date;
 }
 
 const LAST_USE_RESOLUTION_MS = MINUTE_MS;
@@ -33,7 +36,7 @@ export class SessionService implements OnModuleInit {
   readonly signOutHook = new Hook<[tx: Transaction, session: Session]>();
   /** Loads a session and extends its life, or refuses when it has ended. */
   readonly useSession = createBatcher<string, Session>((ids) => this.useSessions(ids));
-  /** Only the signature check is cached. The session's row is read on every request. */
+  /** Caches the signature check, and says nothing about whether the session is still valid. */
   private readonly sessionIdsByToken = new Map<string, string>();
   private readonly unsavedUses = new Map<string, Date>();
 
@@ -42,6 +45,7 @@ export class SessionService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly jwt: JwtService,
     private readonly sweeper: SweeperService,
+    private readonly callerCache: CallerCacheService,
   ) {}
 
   onModuleInit(): void {
@@ -70,12 +74,14 @@ export class SessionService implements OnModuleInit {
 
   async signOut(session: Session): Promise<void> {
     await this.database.runTransaction(async (tx) => {
+      this.callerCache.clearAfter(tx);
       await this.signOutHook.callListeners(tx, session);
       await tx.db.delete(sessions).where(eq(sessions.id, session.id));
     });
   }
 
   async deleteContactSessions(tx: Transaction, contact: string): Promise<void> {
+    this.callerCache.clearAfter(tx);
     await tx.db.delete(sessions).where(eq(sessions.contact, contact));
   }
 
@@ -110,8 +116,10 @@ export class SessionService implements OnModuleInit {
       const row = rowsById.get(id);
       if (!row || row.lastUsedAt <= expiryCutoff)
         return new Refusal('unauthenticated', 'The session has ended');
-      if (now >= addMs(row.lastUsedAt, LAST_USE_RESOLUTION_MS)) this.unsavedUses.set(id, now);
-      return row;
+      const isRenewed = now >= addMs(row.lastUsedAt, LAST_USE_RESOLUTION_MS);
+      if (isRenewed) this.unsavedUses.set(id, now);
+      const renewalDueAt = addMs(isRenewed ? now : row.lastUsedAt, LAST_USE_RESOLUTION_MS);
+      return { id, contact: row.contact, user: row.user, renewalDueAt };
     });
   }
 

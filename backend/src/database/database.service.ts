@@ -12,6 +12,8 @@ export interface Transaction {
   db: Executor;
   /** Runs `callback` after the commit. Its errors are logged and do not fail the request. */
   afterCommit(callback: CommitCallback): void;
+  /** Runs `callback` first and whatever the outcome, as a commit's answer can be lost. */
+  afterEnd(callback: () => void): void;
 }
 
 const POOL_SIZE = 20;
@@ -109,6 +111,7 @@ export class DatabaseService implements OnApplicationShutdown {
     const client = await this.pool.connect();
     const db = this.executorsByClient.get(client) ?? createExecutor(client);
     this.executorsByClient.set(client, db);
+    const endCallbacks: (() => void)[] = [];
     let connectionBroken = false;
     try {
       const [, result] = await Promise.all([
@@ -117,7 +120,11 @@ export class DatabaseService implements OnApplicationShutdown {
           connectionBroken = true;
           throw error;
         }),
-        work({ db, afterCommit: (callback) => callbacks.push(callback) }),
+        work({
+          db,
+          afterCommit: (callback) => callbacks.push(callback),
+          afterEnd: (callback) => endCallbacks.push(callback),
+        }),
       ]);
       await client.query('commit');
       return result;
@@ -127,6 +134,7 @@ export class DatabaseService implements OnApplicationShutdown {
       throw error;
     } finally {
       client.release(connectionBroken);
+      for (const callback of endCallbacks) callback();
     }
   }
 

@@ -1,8 +1,8 @@
 import type { Offer, Trip } from '@adey/core';
 import { Controller, Get, HttpCode, HttpStatus, Post } from '@nestjs/common';
-import { Access, CurrentUser } from '../auth/access';
+import { Access, CurrentCaller } from '../auth/access';
+import type { Caller } from '../auth/caller-cache.service';
 import { UuidParam } from '../common/uuid-param';
-import type { UserRow } from '../database/schema/users';
 import { OffersService } from './offers.service';
 
 @Controller()
@@ -11,20 +11,20 @@ export class OffersController {
   constructor(private readonly offers: OffersService) {}
 
   @Get('driver/offer')
-  async getCurrentOffer(@CurrentUser() driver: UserRow): Promise<{ offer: Offer | null }> {
+  async getCurrentOffer(@CurrentCaller() driver: Caller): Promise<{ offer: Offer | null }> {
     return { offer: await this.offers.findCurrentOffer(driver.id) };
   }
 
   @Post('offers/:id/accept')
   @HttpCode(HttpStatus.OK)
-  acceptOffer(@CurrentUser() driver: UserRow, @UuidParam('id') offerId: string): Promise<Trip> {
+  acceptOffer(@CurrentCaller() driver: Caller, @UuidParam('id') offerId: string): Promise<Trip> {
     return this.offers.acceptOffer(driver.id, offerId);
   }
 
   @Post('offers/:id/decline')
   @HttpCode(HttpStatus.OK)
   async declineOffer(
-    @CurrentUser() driver: UserRow,
+    @CurrentCaller() driver: Caller,
     @UuidParam('id') offerId: string,
   ): Promise<object> {
     await this.offers.declineOffer(driver.id, offerId);

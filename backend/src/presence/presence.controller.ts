@@ -1,7 +1,7 @@
 import type { DriverPresence } from '@adey/core';
 import { Body, Controller, Get, Put } from '@nestjs/common';
-import { Access, AllowSuspendedOnTrip, CurrentUser } from '../auth/access';
-import type { UserRow } from '../database/schema/users';
+import { Access, AllowSuspendedOnTrip, CurrentCaller } from '../auth/access';
+import type { Caller } from '../auth/caller-cache.service';
 import { PresenceDto } from './presence.dto';
 import { PresenceService, toPresenceView } from './presence.service';
 
@@ -12,13 +12,13 @@ export class PresenceController {
   constructor(private readonly presence: PresenceService) {}
 
   @Get()
-  async getPresence(@CurrentUser() driver: UserRow): Promise<DriverPresence> {
+  async getPresence(@CurrentCaller() driver: Caller): Promise<DriverPresence> {
     return toPresenceView(await this.presence.findPresence(driver.id));
   }
 
   @Put()
   async updatePresence(
-    @CurrentUser() driver: UserRow,
+    @CurrentCaller() driver: Caller,
     @Body() body: PresenceDto,
   ): Promise<DriverPresence> {
     await this.presence.updatePresence(driver.id, body);

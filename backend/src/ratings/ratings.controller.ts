@@ -1,7 +1,7 @@
 import { Body, Controller, Post } from '@nestjs/common';
-import { Access, CurrentUser } from '../auth/access';
+import { Access, CurrentCaller } from '../auth/access';
+import type { Caller } from '../auth/caller-cache.service';
 import { UuidParam } from '../common/uuid-param';
-import type { UserRow } from '../database/schema/users';
 import { RatingDto } from './ratings.dto';
 import { RatingsService } from './ratings.service';
 
@@ -12,7 +12,7 @@ export class RatingsController {
   @Post()
   @Access('passenger', 'driver')
   async rateTrip(
-    @CurrentUser() user: UserRow,
+    @CurrentCaller() user: Caller,
     @UuidParam('id') tripId: string,
     @Body() body: RatingDto,
   ): Promise<object> {

@@ -7,7 +7,8 @@ import {
   type TripPosition,
 } from '@adey/core';
 import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
-import { Access, AllowSuspendedOnTrip, CurrentUser } from '../auth/access';
+import { Access, AllowSuspendedOnTrip, CurrentCaller, CurrentUser } from '../auth/access';
+import type { Caller } from '../auth/caller-cache.service';
 import { UuidParam } from '../common/uuid-param';
 import type { UserRow } from '../database/schema/users';
 import { TripBookingService } from './trip-booking.service';
@@ -30,7 +31,7 @@ export class TripsController {
 
   @Post()
   @Access('passenger')
-  createTrip(@CurrentUser() passenger: UserRow, @Body() body: CreateTripDto): Promise<Trip> {
+  createTrip(@CurrentCaller() passenger: Caller, @Body() body: CreateTripDto): Promise<Trip> {
     return this.booking.createTrip(passenger, body);
   }
 
@@ -43,7 +44,7 @@ export class TripsController {
 
   @Get(':id')
   @AllowSuspendedOnTrip('id')
-  getTrip(@CurrentUser() user: UserRow, @UuidParam('id') tripId: string): Promise<Trip> {
+  getTrip(@CurrentCaller() user: Caller, @UuidParam('id') tripId: string): Promise<Trip> {
     return this.tripList.getTrip(user.id, tripId);
   }
 
@@ -51,7 +52,7 @@ export class TripsController {
   @HttpCode(HttpStatus.OK)
   @AllowSuspendedOnTrip('id')
   changeStatus(
-    @CurrentUser() user: UserRow,
+    @CurrentCaller() user: Caller,
     @UuidParam('id') tripId: string,
     @Body() body: StatusChangeDto,
   ): Promise<Trip | ReleasedTrip> {
@@ -61,7 +62,7 @@ export class TripsController {
   @Get(':id/position')
   @AllowSuspendedOnTrip('id')
   async getPosition(
-    @CurrentUser() user: UserRow,
+    @CurrentCaller() user: Caller,
     @UuidParam('id') tripId: string,
   ): Promise<{ position: TripPosition | null }> {
     return { position: await this.tripPosition.findTripPosition(user.id, tripId) };
@@ -72,7 +73,7 @@ export class TripsController {
   @Access('driver')
   @AllowSuspendedOnTrip('id')
   async addPoints(
-    @CurrentUser() driver: UserRow,
+    @CurrentCaller() driver: Caller,
     @UuidParam('id') tripId: string,
     @Body() body: TripPointsDto,
   ): Promise<object> {
@@ -84,7 +85,7 @@ export class TripsController {
   @Get(':id/points')
   @AllowSuspendedOnTrip('id')
   async getTrack(
-    @CurrentUser() user: UserRow,
+    @CurrentCaller() user: Caller,
     @UuidParam('id') tripId: string,
   ): Promise<Page<TripPoint>> {
     return { items: await this.tripTrack.getTrack(user.id, tripId) };

@@ -70,6 +70,14 @@ describe('two servers', () => {
     expect(socket.getEvents('session:closed')).toEqual([{ code: 'suspended' }]);
   });
 
+  it('refuse a request on one at once after a sign-out on the other', async () => {
+    const hana = await first.createPassenger();
+    const secondClient = createSecondServerClient(hana);
+    await secondClient.get('/places/search?q=bole').expect(200);
+    await hana.post('/auth/sign-out').expect(200);
+    await secondClient.get('/places/search?q=bole').expect(401);
+  });
+
   it('share the code limits', async () => {
     const request = { contact: 'hana@example.com' };
     await first.anonymous.post('/auth/request-code', request).expect(200);
