@@ -19,4 +19,4 @@ ENV HOST=0.0.0.0 PORT=3000 PHOTO_DIRECTORY=/photos
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:3000/health').then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "--max-old-space-size=1024", "backend/dist/main.js"]
+CMD ["node", "--max-old-space-size=1536", "backend/dist/main.js"]
