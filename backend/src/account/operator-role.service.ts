@@ -1,6 +1,6 @@
 import type { Role } from '@adey/core';
 import { Injectable } from '@nestjs/common';
-import { CallerCacheService } from '../auth/caller-cache.service';
+import { IdentityCacheService } from '../auth/identity-cache.service';
 import { findUserByContact, lockUser, updateUser } from '../auth/user.queries';
 import { toUserView } from '../auth/user.view';
 import { Clock } from '../common/clock';
@@ -19,7 +19,7 @@ import { reassignCallerTrips } from './active-operators';
 export class OperatorRoleService {
   constructor(
     private readonly clock: Clock,
-    private readonly callerCache: CallerCacheService,
+    private readonly identityCache: IdentityCacheService,
     private readonly realtime: RealtimeService,
     private readonly presence: PresenceService,
     private readonly tripRelease: TripReleaseService,
@@ -55,7 +55,7 @@ export class OperatorRoleService {
   }
 
   private async changeRole(tx: Transaction, user: UserRow, role: Role): Promise<UserRow> {
-    this.callerCache.clearAfter(tx);
+    this.identityCache.clearAfter(tx);
     const updatedUser = await updateUser(tx, user, { role });
     tx.afterCommit(() => {
       this.realtime.emitToUser(user.id, 'account', toUserView(updatedUser));

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { CallerCacheService } from '../auth/caller-cache.service';
+import { IdentityCacheService } from '../auth/identity-cache.service';
 import { findFinishableTripIds, lockUser, updateUser } from '../auth/user.queries';
 import { toUserView } from '../auth/user.view';
 import { Refusal } from '../common/refusal';
@@ -19,7 +19,7 @@ import { getFinalFareMessage } from './final-fare.messages';
 export class SuspensionService implements OnModuleInit {
   constructor(
     private readonly database: DatabaseService,
-    private readonly callerCache: CallerCacheService,
+    private readonly identityCache: IdentityCacheService,
     private readonly realtime: RealtimeService,
     private readonly outbox: OutboxService,
     private readonly presence: PresenceService,
@@ -34,7 +34,7 @@ export class SuspensionService implements OnModuleInit {
   }
 
   async suspendUser(tx: Transaction, userId: string): Promise<UserRow> {
-    this.callerCache.clearAfter(tx);
+    this.identityCache.clearAfter(tx);
     const user = await lockUser(tx, userId);
     if (user.status === 'suspended') {
       throw new Refusal('already_suspended', `User ${userId} is already suspended`);

@@ -11,7 +11,7 @@ import {
   type AuthenticatedRequest,
   type SuspensionException,
 } from './access';
-import { CallerCacheService } from './caller-cache.service';
+import { IdentityCacheService } from './identity-cache.service';
 import { getBearerToken, SessionService } from './session.service';
 import { createSuspendedRefusal, findFinishableTripIds } from './user.queries';
 
@@ -20,7 +20,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: SessionService,
-    private readonly callerCache: CallerCacheService,
+    private readonly identityCache: IdentityCacheService,
     private readonly database: DatabaseService,
   ) {}
 
@@ -36,10 +36,10 @@ export class AccessGuard implements CanActivate {
     }
 
     const needsSession = this.reflector.get<boolean>(NEEDS_SESSION_KEY, context.getHandler());
-    const cachedCaller = needsSession ? undefined : this.callerCache.findCaller(token);
-    request.caller = cachedCaller ?? (await this.loadAdmittedUser(token, request, context));
-    if (!rule.includes(request.caller.role)) {
-      throw new Refusal('wrong_role', `The route does not admit the role ${request.caller.role}`);
+    const cachedIdentity = needsSession ? undefined : this.identityCache.findIdentity(token);
+    request.identity = cachedIdentity ?? (await this.loadAdmittedUser(token, request, context));
+    if (!rule.includes(request.identity.role)) {
+      throw new Refusal('wrong_role', `The route does not admit the role ${request.identity.role}`);
     }
     return true;
   }
@@ -50,14 +50,14 @@ export class AccessGuard implements CanActivate {
     request: AuthenticatedRequest,
     context: ExecutionContext,
   ): Promise<UserRow> {
-    const { generation } = this.callerCache;
+    const { generation } = this.identityCache;
     request.session = await this.sessions.authenticateToken(token);
     const { user, renewalDueAt } = request.session;
     if (!user) throw new Refusal('sign_up_required', 'The session has no account yet');
     if (user.status === 'suspended' && !(await this.hasSuspensionException(user, context))) {
       throw createSuspendedRefusal();
     }
-    this.callerCache.addCaller(token, user, renewalDueAt, generation);
+    this.identityCache.addIdentity(token, user, renewalDueAt, generation);
     return user;
   }
 

@@ -2,7 +2,7 @@ import type { Role } from '@adey/core';
 import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
 import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
 import type { Request } from 'express';
-import type { Caller } from './caller-cache.service';
+import type { Identity } from './identity-cache.service';
 import type { Session } from './session.service';
 
 /** `session` admits a verified contact, with or without an account. */
@@ -13,7 +13,7 @@ export interface SuspensionException {
 }
 
 export interface AuthenticatedRequest extends Request {
-  caller: Caller;
+  identity: Identity;
   /** Certain to be set only for a handler that takes `CurrentSession` or `CurrentUser`. */
   session: Session;
 }
@@ -60,8 +60,8 @@ const markNeedsSession: ParameterDecorator = (prototype, handlerName) => {
 };
 
 /** The user's id and role, which the guard often knows without a query. */
-export const CurrentCaller = createParamDecorator(
-  (_data, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().caller,
+export const CurrentIdentity = createParamDecorator(
+  (_data, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().identity,
 );
 
 export const CurrentSession = createParamDecorator(

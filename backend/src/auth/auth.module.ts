@@ -7,7 +7,7 @@ import { createSecretKey } from 'node:crypto';
 import { Settings } from '../common/settings';
 import { AccessGuard } from './access.guard';
 import { AuthController } from './auth.controller';
-import { CallerCacheService } from './caller-cache.service';
+import { IdentityCacheService } from './identity-cache.service';
 import { SessionService } from './session.service';
 import { SignInCodeService } from './sign-in-code.service';
 
@@ -32,11 +32,11 @@ import { SignInCodeService } from './sign-in-code.service';
   ],
   controllers: [AuthController],
   providers: [
-    CallerCacheService,
+    IdentityCacheService,
     SessionService,
     SignInCodeService,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [CallerCacheService, SessionService, SignInCodeService],
+  exports: [IdentityCacheService, SessionService, SignInCodeService],
 })
 export class AuthModule {}

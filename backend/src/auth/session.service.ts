@@ -11,7 +11,7 @@ import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService, type Transaction } from '../database/database.service';
 import { sessions } from '../database/schema/sessions';
 import { users, type UserRow } from '../database/schema/users';
-import { CallerCacheService } from './caller-cache.service';
+import { IdentityCacheService } from './identity-cache.service';
 import { listSessions, updateLastUses } from './session.queries';
 
 export interface Session {
@@ -45,7 +45,7 @@ export class SessionService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly jwt: JwtService,
     private readonly sweeper: SweeperService,
-    private readonly callerCache: CallerCacheService,
+    private readonly identityCache: IdentityCacheService,
   ) {}
 
   onModuleInit(): void {
@@ -74,14 +74,14 @@ export class SessionService implements OnModuleInit {
 
   async signOut(session: Session): Promise<void> {
     await this.database.runTransaction(async (tx) => {
-      this.callerCache.clearAfter(tx);
+      this.identityCache.clearAfter(tx);
       await this.signOutHook.callListeners(tx, session);
       await tx.db.delete(sessions).where(eq(sessions.id, session.id));
     });
   }
 
   async deleteContactSessions(tx: Transaction, contact: string): Promise<void> {
-    this.callerCache.clearAfter(tx);
+    this.identityCache.clearAfter(tx);
     await tx.db.delete(sessions).where(eq(sessions.contact, contact));
   }
 

@@ -12,7 +12,7 @@ export interface Transaction {
   db: Executor;
   /** Runs `callback` after the commit. Its errors are logged and do not fail the request. */
   afterCommit(callback: CommitCallback): void;
-  /** Runs `callback` first and whatever the outcome, as a commit's answer can be lost. */
+  /** Runs `callback` before those, and also after a failure, which can be a lost commit reply. */
   afterEnd(callback: () => void): void;
 }
 

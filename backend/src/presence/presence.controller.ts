@@ -1,7 +1,7 @@
 import type { DriverPresence } from '@adey/core';
 import { Body, Controller, Get, Put } from '@nestjs/common';
-import { Access, AllowSuspendedOnTrip, CurrentCaller } from '../auth/access';
-import type { Caller } from '../auth/caller-cache.service';
+import { Access, AllowSuspendedOnTrip, CurrentIdentity } from '../auth/access';
+import type { Identity } from '../auth/identity-cache.service';
 import { PresenceDto } from './presence.dto';
 import { PresenceService, toPresenceView } from './presence.service';
 
@@ -12,13 +12,13 @@ export class PresenceController {
   constructor(private readonly presence: PresenceService) {}
 
   @Get()
-  async getPresence(@CurrentCaller() driver: Caller): Promise<DriverPresence> {
+  async getPresence(@CurrentIdentity() driver: Identity): Promise<DriverPresence> {
     return toPresenceView(await this.presence.findPresence(driver.id));
   }
 
   @Put()
   async updatePresence(
-    @CurrentCaller() driver: Caller,
+    @CurrentIdentity() driver: Identity,
     @Body() body: PresenceDto,
   ): Promise<DriverPresence> {
     await this.presence.updatePresence(driver.id, body);

@@ -1,6 +1,6 @@
 import { Body, Controller, Post } from '@nestjs/common';
-import { Access, CurrentCaller } from '../auth/access';
-import type { Caller } from '../auth/caller-cache.service';
+import { Access, CurrentIdentity } from '../auth/access';
+import type { Identity } from '../auth/identity-cache.service';
 import { UuidParam } from '../common/uuid-param';
 import { RatingDto } from './ratings.dto';
 import { RatingsService } from './ratings.service';
@@ -12,7 +12,7 @@ export class RatingsController {
   @Post()
   @Access('passenger', 'driver')
   async rateTrip(
-    @CurrentCaller() user: Caller,
+    @CurrentIdentity() user: Identity,
     @UuidParam('id') tripId: string,
     @Body() body: RatingDto,
   ): Promise<object> {

@@ -9,7 +9,7 @@ import {
 } from '@adey/core';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
-import type { Caller } from '../auth/caller-cache.service';
+import type { Identity } from '../auth/identity-cache.service';
 import { Clock } from '../common/clock';
 import { Hook } from '../common/hook';
 import { Refusal } from '../common/refusal';
@@ -78,7 +78,7 @@ export class TripBookingService {
   ) {}
 
   /** The booker is the passenger, or an operator who books for a caller. */
-  async createTrip({ id: bookerId, role }: Caller, request: CreateTripDto): Promise<Trip> {
+  async createTrip({ id: bookerId, role }: Identity, request: CreateTripDto): Promise<Trip> {
     assertInsideServiceArea({ pickup: request.pickup, destination: request.destination });
     return this.database.runTransaction(async (tx) => {
       const [{ booker, fareRates }, limitingTrips] = await Promise.all([

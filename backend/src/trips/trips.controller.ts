@@ -7,8 +7,8 @@ import {
   type TripPosition,
 } from '@adey/core';
 import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
-import { Access, AllowSuspendedOnTrip, CurrentCaller, CurrentUser } from '../auth/access';
-import type { Caller } from '../auth/caller-cache.service';
+import { Access, AllowSuspendedOnTrip, CurrentIdentity, CurrentUser } from '../auth/access';
+import type { Identity } from '../auth/identity-cache.service';
 import { UuidParam } from '../common/uuid-param';
 import type { UserRow } from '../database/schema/users';
 import { TripBookingService } from './trip-booking.service';
@@ -31,7 +31,7 @@ export class TripsController {
 
   @Post()
   @Access('passenger')
-  createTrip(@CurrentCaller() passenger: Caller, @Body() body: CreateTripDto): Promise<Trip> {
+  createTrip(@CurrentIdentity() passenger: Identity, @Body() body: CreateTripDto): Promise<Trip> {
     return this.booking.createTrip(passenger, body);
   }
 
@@ -44,7 +44,7 @@ export class TripsController {
 
   @Get(':id')
   @AllowSuspendedOnTrip('id')
-  getTrip(@CurrentCaller() user: Caller, @UuidParam('id') tripId: string): Promise<Trip> {
+  getTrip(@CurrentIdentity() user: Identity, @UuidParam('id') tripId: string): Promise<Trip> {
     return this.tripList.getTrip(user.id, tripId);
   }
 
@@ -52,7 +52,7 @@ export class TripsController {
   @HttpCode(HttpStatus.OK)
   @AllowSuspendedOnTrip('id')
   changeStatus(
-    @CurrentCaller() user: Caller,
+    @CurrentIdentity() user: Identity,
     @UuidParam('id') tripId: string,
     @Body() body: StatusChangeDto,
   ): Promise<Trip | ReleasedTrip> {
@@ -62,7 +62,7 @@ export class TripsController {
   @Get(':id/position')
   @AllowSuspendedOnTrip('id')
   async getPosition(
-    @CurrentCaller() user: Caller,
+    @CurrentIdentity() user: Identity,
     @UuidParam('id') tripId: string,
   ): Promise<{ position: TripPosition | null }> {
     return { position: await this.tripPosition.findTripPosition(user.id, tripId) };
@@ -73,7 +73,7 @@ export class TripsController {
   @Access('driver')
   @AllowSuspendedOnTrip('id')
   async addPoints(
-    @CurrentCaller() driver: Caller,
+    @CurrentIdentity() driver: Identity,
     @UuidParam('id') tripId: string,
     @Body() body: TripPointsDto,
   ): Promise<object> {
@@ -85,7 +85,7 @@ export class TripsController {
   @Get(':id/points')
   @AllowSuspendedOnTrip('id')
   async getTrack(
-    @CurrentCaller() user: Caller,
+    @CurrentIdentity() user: Identity,
     @UuidParam('id') tripId: string,
   ): Promise<Page<TripPoint>> {
     return { items: await this.tripTrack.getTrack(user.id, tripId) };

@@ -6,17 +6,17 @@ import { SweeperService } from '../common/sweeper.service';
 import type { Transaction } from '../database/database.service';
 import type { UserRow } from '../database/schema/users';
 
-export type Caller = Pick<UserRow, 'id' | 'role'>;
+export type Identity = Pick<UserRow, 'id' | 'role'>;
 
 /**
  * Remembers whose token is whose, for active passengers and drivers. It is used only without
  * Redis: `ServerLockService` then admits no second server, so this one sees every change of access.
  */
 @Injectable()
-export class CallerCacheService implements OnModuleInit {
+export class IdentityCacheService implements OnModuleInit {
   /** Rises whenever the cache is cleared. Read it before reading a session. */
   generation = 0;
-  private entriesByToken = new Map<string, { caller: Caller; expiresAt: Date }>();
+  private entriesByToken = new Map<string, { identity: Identity; expiresAt: Date }>();
 
   constructor(
     private readonly settings: Settings,
@@ -26,19 +26,19 @@ export class CallerCacheService implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.registerTask({
-      name: 'delete-expired-callers',
+      name: 'delete-expired-identities',
       intervalMs: MINUTE_MS,
       run: async () => this.deleteExpiredEntries(),
     });
   }
 
-  findCaller(token: string): Caller | undefined {
+  findIdentity(token: string): Identity | undefined {
     const entry = this.entriesByToken.get(token);
-    return entry && entry.expiresAt > this.clock.now() ? entry.caller : undefined;
+    return entry && entry.expiresAt > this.clock.now() ? entry.identity : undefined;
   }
 
   /** Ignores a user who was read in an earlier generation, as her access may have changed since. */
-  addCaller(
+  addIdentity(
     token: string,
     { id, role, status }: UserRow,
     expiresAt: Date,
@@ -46,7 +46,7 @@ export class CallerCacheService implements OnModuleInit {
   ): void {
     if (this.settings.redisUrl || generation !== this.generation) return;
     if (status === 'active' && role !== 'operator')
-      this.entriesByToken.set(token, { caller: { id, role }, expiresAt });
+      this.entriesByToken.set(token, { identity: { id, role }, expiresAt });
   }
 
   /** Call in every transaction that ends a session, suspends a user or changes her role. */

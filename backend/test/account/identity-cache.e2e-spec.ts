@@ -7,7 +7,7 @@ const server = useTestServer();
 
 afterEach(() => jest.restoreAllMocks());
 
-/** This handler takes only the caller, so the guard may answer from the cache. */
+/** This handler takes only her identity, so the guard may answer from the cache. */
 function getOfferOutcome(driver: TestUser) {
   return getOutcome(driver.get('/driver/offer'));
 }
@@ -27,7 +27,7 @@ function suspendUser({ id }: TestUser) {
   return postAsOperator(`/operator/users/${id}/suspend`, { reason: 'Abuse' });
 }
 
-describe('a cached caller', () => {
+describe('a driver whose identity is cached', () => {
   it('is admitted without reading her session', async () => {
     const driver = await createCachedDriver();
     const authenticateToken = jest.spyOn(server.app.get(SessionService), 'authenticateToken');
