@@ -6,8 +6,6 @@ import {
 } from '@nestjs/common';
 import { isDatabaseUnavailable } from '../database/database-errors';
 
-export const SWEEP_INTERVAL_MS = 250;
-
 export interface SweepTask {
   name: string;
   intervalMs: number;

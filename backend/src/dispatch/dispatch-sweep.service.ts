@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { isNotNull, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
-import { SWEEP_INTERVAL_MS, SweeperService } from '../common/sweeper.service';
+import { SweeperService } from '../common/sweeper.service';
 import { DatabaseService } from '../database/database.service';
 import { definePreparedQuery } from '../database/prepared-query';
 import { tripOffers } from '../database/schema/offers';
@@ -10,6 +10,8 @@ import { tryLockTrip } from '../trips/trip.queries';
 import { findMatchableSearch } from './candidate.queries';
 import { DispatchService } from './dispatch.service';
 import { IS_PENDING_OFFER } from './offer.queries';
+
+const SWEEP_INTERVAL_MS = 250;
 
 const listSearchesQuery = definePreparedQuery('list_searches', (db) =>
   db
